@@ -1,0 +1,7 @@
+import { defineRoutes } from '../route';
+
+export type HistoryFieldReason = never;
+
+export const historyRefusals = {} as const;
+
+export const historyRoutes = defineRoutes({});

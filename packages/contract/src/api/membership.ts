@@ -1,0 +1,7 @@
+import { defineRoutes } from '../route';
+
+export type MembershipFieldReason = never;
+
+export const membershipRefusals = {} as const;
+
+export const membershipRoutes = defineRoutes({});
