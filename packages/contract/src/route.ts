@@ -1,4 +1,4 @@
-import type { AnyObjectSchema, InferType, Schema } from 'yup';
+import type { AnyObjectSchema, AnySchema, InferType } from 'yup';
 
 /**
  * Who may call a route. `member` needs a session and is refused while the member is locked;
@@ -18,7 +18,7 @@ export interface Route {
   query?: AnyObjectSchema;
   body?: AnyObjectSchema;
   /** A route without one answers 204. */
-  reply?: Schema;
+  reply?: AnySchema;
 }
 
 export const API_PREFIX = '/api/v1';
@@ -30,7 +30,7 @@ export const defineRoutes = <const Routes extends Record<string, Route>>(routes:
   routes;
 
 type PartOf<R, Part extends keyof Route, Absent> =
-  R extends Record<Part, infer Declared extends Schema> ? InferType<Declared> : Absent;
+  R extends Record<Part, infer Declared extends AnySchema> ? InferType<Declared> : Absent;
 
 export type ParamsOf<R extends Route> = PartOf<R, 'params', undefined>;
 export type QueryOf<R extends Route> = PartOf<R, 'query', undefined>;
