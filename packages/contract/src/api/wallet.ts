@@ -55,6 +55,10 @@ export const transactionSchema = shape({
 });
 export type Transaction = InferType<typeof transactionSchema>;
 
+/** Each reason is lifted by itself, and the member is locked while any remains. */
+export const LOCK_REASONS = ['pin', 'owner', 'operator'] as const;
+export type LockReason = (typeof LOCK_REASONS)[number];
+
 export const walletRefusals = {
   wrong_pin: 403,
   locked: 403,

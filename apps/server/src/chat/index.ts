@@ -1,0 +1,4 @@
+import type { Api } from '../platform/http/api';
+import type { Services } from '../services';
+
+export function mountChat(_api: Api, _services: Services): void {}

@@ -1,0 +1,12 @@
+export * from './gateways';
+export { migrate } from './migrations';
+export type { Driver } from './platform/database/driver';
+export { openInMemory, openOnDisk } from './platform/database/embedded';
+export { openPostgres } from './platform/database/postgres';
+export { describeApi } from './platform/http/openapi';
+export { Keyring } from './platform/keyring';
+export { createLog, type Log } from './platform/log';
+export type { Settings } from './platform/settings';
+export { StartError } from './platform/start-error';
+export { createServer, type WalletServer } from './server';
+export type { Services } from './services';

@@ -1,0 +1,12 @@
+export { createLedger, type Act, type Ledger, type MemberCall } from './ledger';
+export * from './members';
+export * from './movements';
+export * from './pin';
+export { mountLedger } from './routes';
+export type { Changes } from './runner/changes';
+export type { Command, RequestIdentity } from './runner/command';
+export { memberKey, numberKey, type Key } from './runner/keys';
+export type { Member, Step } from './runner/step';
+export type * from './tables';
+export * from './transactions';
+export { hasRoomFor, releaseRoom, reserveRoom, toWallet } from './wallet';
