@@ -1,1 +1,1 @@
-export type Gateways = object;
+export type * from './gateways';

@@ -1,0 +1,38 @@
+import type { LiveEvent, Phone } from '@wallet/contract';
+
+import type { TextReceipt } from '../gateways';
+
+/** `sent` is with the gateway. One that `failed` in an outage may yet be sent when it ends. */
+export type TextState = 'queued' | 'sent' | 'delivered' | 'failed';
+
+/** The live event that tells a member when a text's state changes. */
+export interface TextWatcher {
+  memberId: string;
+  topic: LiveEvent['topic'];
+  id?: string;
+}
+
+/** How far a text has got. Its words are only in its job, and go with it. */
+export interface TextRow {
+  id: string;
+  phone: Phone;
+  state: TextState;
+  /** The gateway's ids of the parts that still await a receipt. */
+  partIds: string[];
+  deadline: Date | null;
+  watcher: TextWatcher | null;
+  createdAt: Date;
+}
+
+/** A receipt that overtook the record of its text's sending. */
+interface EarlyReceiptRow extends TextReceipt {
+  id: string;
+  createdAt: Date;
+}
+
+declare module '../platform/database/tables' {
+  interface Tables {
+    texts: TextRow;
+    textReceipts: EarlyReceiptRow;
+  }
+}
