@@ -1,4 +1,3 @@
-import type { Api } from '../platform/http/api';
-import type { Services } from '../services';
-
-export function mountCoupons(_api: Api, _services: Services): void {}
+export { hasUnusedCoupon } from './owned';
+export { addCouponProduct, withdrawCouponProduct } from './products';
+export { mountCoupons } from './routes';

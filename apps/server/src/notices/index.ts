@@ -1,4 +1,2 @@
-import type { Api } from '../platform/http/api';
-import type { Services } from '../services';
-
-export function mountNotices(_api: Api, _services: Services): void {}
+export { notify, type NewNotice } from './notify';
+export { mountNotices } from './routes';
