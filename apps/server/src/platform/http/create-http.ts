@@ -1,14 +1,19 @@
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 
 import type { Platform } from '../platform';
+import { limitNesting, limitRate, MAX_BODY_BYTES, MAX_CONNECTIONS } from './limits';
 import { answerError } from './problems';
+import { addSecurityHeaders } from './security-headers';
 
-export const MAX_BODY_BYTES = 32 * 1024;
 const REQUEST_TIMEOUT_MS = 15_000;
+const DRAIN_POLL_MS = 50;
+const DRAIN_TIMEOUT_MS = 5000;
 
-/** An HTTP server with the limits and the log that the API and the back office share. */
-export function createHttp({ log }: Pick<Platform, 'log' | 'settings'>): FastifyInstance {
-  const http = Fastify({
+/** An HTTP server with the limits, headers and log that the API and the back office share. */
+export function createHttp({ log, settings }: Pick<Platform, 'log' | 'settings'>): FastifyInstance {
+  const http: FastifyInstance = Fastify({
+    https: settings.tls ?? null,
+    trustProxy: settings.trustedProxies,
     loggerInstance: log as FastifyBaseLogger,
     childLoggerFactory: (logger) => logger,
     // Fastify's own lines hold addresses and whole URLs.
@@ -17,9 +22,30 @@ export function createHttp({ log }: Pick<Platform, 'log' | 'settings'>): Fastify
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: answerError,
   });
+  http.server.maxConnections = MAX_CONNECTIONS;
+  http.addHook('onRequest', addSecurityHeaders);
+  http.addHook('onRequest', limitRate(settings.rateLimits));
+  http.addHook('preValidation', limitNesting);
+  if (log.isLevelEnabled('info')) logRequests(http);
+  drainOnClose(http);
+  return http;
+}
+
+function logRequests(http: FastifyInstance): void {
   http.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
-    log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) });
+    const ms = Math.round(elapsedTime);
+    http.log.info({ method, route: routeOptions.url, status: statusCode, ms });
     done();
   });
-  return http;
+}
+
+/** Node closes idle connections only once, so one that was busy then would keep the server open. */
+function drainOnClose(http: FastifyInstance): void {
+  const { server } = http;
+  http.addHook('preClose', (done) => {
+    const poll = setInterval(() => server.closeIdleConnections(), DRAIN_POLL_MS).unref();
+    const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_TIMEOUT_MS).unref();
+    server.once('close', () => [poll, deadline].forEach(clearTimeout));
+    done();
+  });
 }

@@ -14,7 +14,12 @@ export async function listen(http: FastifyInstance, { host, port, setting }: Add
   try {
     return await http.listen({ host, port });
   } catch (error) {
-    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
-    throw new StartError(`Port ${port} is in use. Stop what is using it, or set ${setting}.`);
+    const { code, syscall } = error as NodeJS.ErrnoException;
+    if (!syscall) throw error;
+    throw new StartError(
+      code === 'EADDRINUSE'
+        ? `Port ${port} is in use. Stop what is using it, or set ${setting}.`
+        : `Cannot listen on ${host}, port ${port} (${code}). Check the host and ${setting}.`
+    );
   }
 }

@@ -13,11 +13,12 @@ export async function serveWebApp(http: FastifyInstance, root: string | undefine
       root,
       preCompressed: true,
       cacheControl: false,
-      setHeaders: (response, file) =>
+      setHeaders: (response, file) => {
         response.setHeader(
           'cache-control',
           NAMED_BY_CONTENT.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache'
-        ),
+        );
+      },
     });
   }
   http.setNotFoundHandler(({ method, url, headers }, reply) => {
