@@ -31,29 +31,27 @@ const PROGRAMS = {
   },
 };
 
-export const describeSkip = (name: string): string =>
-  `Not found: ${name}. The tests that need it are skipped.`;
+type Program = keyof typeof PROGRAMS;
+export const PROGRAM_NAMES = Object.keys(PROGRAMS) as Program[];
 
-export const missingPrograms = (): string[] =>
-  Object.values(PROGRAMS).flatMap(({ name, find }) => (find() ? [] : name));
+const saySkipped = (name: string) =>
+  console.warn(`Not found: ${name}. The tests that need it are skipped.`);
 
 /**
  * The program's path, or for PostgreSQL its programs' folder. Without one the caller skips its
  * tests, which is said aloud, and is an error where REQUIRE_TEST_PROGRAMS is set.
  */
-export function findProgram(program: keyof typeof PROGRAMS): string | undefined {
+export function findProgram(program: Program): string | undefined {
   const { name, find } = PROGRAMS[program];
   const found = find();
   if (found) return found;
   if (process.env.REQUIRE_TEST_PROGRAMS) throw new Error(`${name} is required but was not found`);
-  console.warn(describeSkip(name));
+  saySkipped(name);
 }
-
-export const CAMARA_SPECS = "a folder of CAMARA's definitions (CAMARA_SPECS_DIR)";
 
 /** The folder of CAMARA's OpenAPI files. No package ships them, so they are never required. */
 export function findCamaraSpecs(): string | undefined {
   const folder = process.env.CAMARA_SPECS_DIR;
   if (folder) return path.resolve(folder);
-  console.warn(describeSkip(CAMARA_SPECS));
+  saySkipped("a folder of CAMARA's definitions (CAMARA_SPECS_DIR)");
 }
