@@ -1,6 +1,7 @@
 import { after, DAY_MS, seoulDate, type OwnedCoupon } from '@wallet/contract';
 
 import { payForCoupon, recordTransaction, type Member, type Step } from '../ledger';
+import { queueReceipt } from '../notices';
 import { randomDigits } from '../platform/random-digits';
 import { refuse } from '../platform/refusal';
 import { findOnSale } from './products';
@@ -41,6 +42,7 @@ export async function buyCoupon(step: Step, member: Member, productId: string) {
     usedAt: null,
   };
   step.insert('coupons', coupon);
+  queueReceipt(step, id);
   return toOwnedCoupon(coupon, step.now);
 }
 

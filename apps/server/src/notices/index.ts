@@ -1,2 +1,3 @@
 export { notify, type NewNotice } from './notify';
+export { queueReceipt } from './receipts';
 export { mountNotices } from './routes';

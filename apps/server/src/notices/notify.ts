@@ -6,7 +6,7 @@ import { newId } from '../platform/ids';
 export interface NewNotice {
   kind: NoticeKind;
   amount: Won;
-  /** The top-up's transaction, the hold's thread, or the allowance. */
+  /** The top-up's transaction, the card's thread, or the allowance. */
   subjectId: string;
   /** What an allowance's run was refused with. */
   cause?: RefusalCode | null;

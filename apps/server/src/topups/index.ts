@@ -1,4 +1,2 @@
-import type { Api } from '../platform/http/api';
-import type { Services } from '../services';
-
-export function mountTopups(_api: Api, _services: Services): void {}
+export { mountTopups } from './routes';
+export { holdTopup, isReversible, reverseTopup } from './topups';

@@ -18,6 +18,8 @@ export const NOTICE_KINDS = [
   'topup_failed',
   'topup_reversed',
   'hold_refunded',
+  /** A card waits for the member's answer. */
+  'card_reminder',
   /** The run is tried once more the next day. */
   'allowance_failed',
   /** The second try failed too. */
@@ -29,7 +31,7 @@ export const noticeSchema = shape({
   id: idField().required(),
   kind: choiceField(NOTICE_KINDS).required(),
   amount: wonField().required(),
-  /** The top-up's transaction, the hold's thread, or the allowance. */
+  /** The top-up's transaction, the card's thread, or the allowance. */
   subjectId: idField().required(),
   /** What an allowance's run was refused with. */
   cause: stringField<RefusalCode>().nullable().defined(),
