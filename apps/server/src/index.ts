@@ -1,5 +1,7 @@
+export { addCouponProduct } from './coupons';
 export * from './gateways';
 export { migrate } from './migrations';
+export { addMerchant, issueTillKey } from './payments';
 export type { Driver } from './platform/database/driver';
 export { openInMemory, openOnDisk } from './platform/database/embedded';
 export { openPostgres } from './platform/database/postgres';

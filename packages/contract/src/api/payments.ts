@@ -59,13 +59,20 @@ const basketLineSchema = shape({
 });
 export type BasketLine = InferType<typeof basketLineSchema>;
 
+// yup tests a list before its lines, so a line may still be null here.
+const costsSomething = (basket: (BasketLine | null)[]) => basket.some((line) => line?.price !== 0);
+
 const saleFields = {
   /** The till's own name for one attempt at one sale, unique within its merchant. */
   reference: stringField()
     .max(MAX_REFERENCE_CHARACTERS)
     .matches(/^[^\p{Cc}\p{Cs}]*$/u)
     .required(),
-  items: array(basketLineSchema).min(1).max(MAX_BASKET_LINES).required(),
+  items: array(basketLineSchema)
+    .min(1)
+    .max(MAX_BASKET_LINES)
+    .required()
+    .test({ message: 'too_small', skipAbsent: true, test: costsSomething }),
 };
 
 const approvalFields = {
@@ -140,6 +147,7 @@ export type PaymentsFieldReason = 'not_merchant_qr';
 export const paymentsRefusals = {
   code_expired: 409,
   code_used: 409,
+  merchant_suspended: 403,
   points_unavailable: 503,
 } as const;
 
