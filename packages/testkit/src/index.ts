@@ -1,0 +1,6 @@
+export * from './event-reader';
+export * from './poll';
+export * from './route-client';
+export * from './sandbox-client';
+export * from './use-world';
+export * from './world';
