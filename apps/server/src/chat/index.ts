@@ -1,4 +1,26 @@
-import type { Api } from '../platform/http/api';
-import type { Services } from '../services';
-
-export function mountChat(_api: Api, _services: Services): void {}
+export { adoptThreads } from './adopt';
+export { postMessage, reviseMessage, selectOpenCards, type NewMessage } from './messages';
+export { refuseUntilTomorrow } from './new-numbers';
+export {
+  pairOfMembers,
+  pairOfThread,
+  peerKeys,
+  peerOf,
+  requireDeliverable,
+  type Pair,
+} from './pairs';
+export { actToward, actTowardParticipants } from './reach';
+export { mountChat } from './routes';
+export type { MessageRow, SideRow } from './tables';
+export {
+  counterpartIn,
+  describeCards,
+  isPartyTo,
+  nameSeenBy,
+  readCard,
+  showCard,
+  toMessage,
+  transactionIdOf,
+  viewerOf,
+  type Viewer,
+} from './views';

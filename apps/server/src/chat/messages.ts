@@ -1,0 +1,72 @@
+import { sql } from 'kysely';
+
+import type { Changes, Step } from '../ledger';
+import { newId } from '../platform/ids';
+import { advance, requireDeliverable, type Pair } from './pairs';
+import type { MessageRow, SideRow } from './tables';
+
+type Placing = 'threadId' | 'seq' | 'revision' | 'senderId' | 'recipientId' | 'createdAt';
+export type NewMessage = Pick<MessageRow, 'kind'> & Partial<Omit<MessageRow, Placing>>;
+
+/** Adds a message from the pair's own side, unless the thread takes none from them. */
+export function postMessage(step: Step, pair: Pair, content: NewMessage): MessageRow {
+  requireDeliverable(step, pair);
+  const { own, peer } = pair;
+  const id = content.id ?? newId();
+  own.lastMessageId = id;
+  if (peer) receive(peer, id);
+
+  const seq = advance(step, pair);
+  const message: MessageRow = {
+    id,
+    threadId: own.threadId,
+    seq,
+    revision: seq,
+    senderId: own.ownerId,
+    recipientId: own.peerId,
+    kind: content.kind,
+    text: content.text || null,
+    amount: content.amount ?? null,
+    moneyStatus: content.moneyStatus ?? null,
+    cancelledBy: null,
+    senderTransactionId: content.senderTransactionId ?? null,
+    recipientTransactionId: content.recipientTransactionId ?? null,
+    invitationId: content.invitationId ?? null,
+    textDelivery: content.textDelivery ?? null,
+    originId: content.originId ?? null,
+    payerId: content.payerId ?? null,
+    createdAt: step.now,
+    expiresAt: content.expiresAt ?? null,
+    remindedAt: null,
+    settledAt: content.settledAt ?? null,
+  };
+  step.insert('messages', message);
+  return message;
+}
+
+/** Whoever writes to, sends to or asks a member shows them their name. */
+export function receive(side: SideRow, lastMessageId: string): void {
+  side.lastMessageId = lastMessageId;
+  side.unread++;
+  side.knowsName = true;
+}
+
+/** Changes a message, so that both sides' next catching up brings it. */
+export function reviseMessage<Row extends MessageRow>(
+  changes: Changes,
+  pair: Pair,
+  message: Row,
+  values: Partial<MessageRow>
+): Row {
+  const revised = { ...values, revision: advance(changes, pair) };
+  changes.update('messages', { id: message.id }, revised);
+  return { ...message, ...revised };
+}
+
+/** Cards that can still be answered: a deadline holds whether or not its job has run. */
+export const selectOpenCards = (db: Step['db'], now: Date) =>
+  db
+    .selectFrom('messages')
+    .selectAll()
+    .where('moneyStatus', '=', sql.lit('pending' as const))
+    .where('expiresAt', '>', now);
