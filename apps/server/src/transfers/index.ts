@@ -1,4 +1,5 @@
-import type { Api } from '../platform/http/api';
-import type { Services } from '../services';
-
-export function mountTransfers(_api: Api, _services: Services): void {}
+export { cancel as cancelCard } from './acts';
+export { findCard, keysOfCard, lockCard, openCard } from './cards';
+export { handOverCards, hasOpenCards } from './holders';
+export { mountTransfers } from './routes';
+export { sendMoney } from './send';
