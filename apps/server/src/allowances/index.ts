@@ -1,4 +1,2 @@
-import type { Api } from '../platform/http/api';
-import type { Services } from '../services';
-
-export function mountAllowances(_api: Api, _services: Services): void {}
+export { mountAllowances } from './routes';
+export { stopAllowances } from './schedule';
