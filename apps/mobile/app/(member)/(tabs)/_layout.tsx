@@ -1,0 +1,22 @@
+import { Tabs } from 'expo-router/js-tabs';
+
+import { LockGate } from '@/components/pages/shell/LockGate';
+import { TabBar } from '@/components/pages/shell/TabBar';
+
+/** Home shows the lock itself, and More keeps Log out. */
+const OPEN_WHILE_LOCKED = ['index', 'more'];
+
+export default function TabsLayout() {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(bar) => <TabBar {...bar} />}
+      screenLayout={({ route, children }) => (
+        <LockGate tab exempt={OPEN_WHILE_LOCKED.includes(route.name)}>
+          {children}
+        </LockGate>
+      )}>
+      <Tabs.Screen name="index" />
+    </Tabs>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MoneyConfirm, type MoneyConfirmProps } from './MoneyConfirm';
+import { Sheet } from './Sheet';
+
+interface MoneySheetProps extends MoneyConfirmProps {
+  title: string;
+  /** A first step in the same sheet, such as the amount. While given, the sheet is open. */
+  form?: ReactNode;
+  onClose?: () => void;
+}
+
+/** `MoneyConfirm` in a sheet, which opens on `action.review` and stays while money moves. */
+export function MoneySheet({ title, form, onClose, ...confirm }: MoneySheetProps) {
+  const { t } = useTranslation();
+  const { active, busy, phase, dismiss } = confirm.action;
+  const close = () => {
+    dismiss();
+    onClose?.();
+  };
+  return (
+    <Sheet
+      open={active || Boolean(form)}
+      title={title}
+      busy={busy}
+      // Leaving takes nothing back once the request has gone, so it must not say "Cancel".
+      closeLabel={phase === 'idle' || phase === 'confirming' ? undefined : t('common.close')}
+      onBack={form && active ? dismiss : undefined}
+      onClose={close}>
+      {active ? <MoneyConfirm {...confirm} /> : form}
+    </Sheet>
+  );
+}

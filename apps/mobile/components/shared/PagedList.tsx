@@ -1,0 +1,70 @@
+import { LegendList } from '@legendapp/list/react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import type { PagedQuery } from '@/hooks/shared/use-paged-query';
+
+import { ErrorView, LoadingView, QueryView } from './QueryView';
+
+const TYPICAL_ROW_HEIGHT = 74;
+const GUTTERS = { padding: 16, paddingTop: 8 };
+
+interface PagedListProps<Item> {
+  query: PagedQuery<Item>;
+  /** `above` is the item before this one, for headings between groups. */
+  renderItem: (item: Item, above: Item | undefined) => ReactElement;
+  /** Usually a `StatusView`. */
+  empty: ReactElement;
+  /** Scrolls with the items. A field belongs in the screen's `toolbar` instead. */
+  header?: ReactElement;
+}
+
+/** A virtualised list over `usePagedQuery`, with all its states. It needs `<Screen scroll={false}>`. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+  header,
+}: PagedListProps<Item>) {
+  const { data: items = [], hasNextPage, isFetching, isFetchNextPageError } = query;
+  if (items.length === 0) {
+    return (
+      <ScrollView
+        contentContainerStyle={{ ...GUTTERS, flexGrow: 1 }}
+        keyboardShouldPersistTaps="handled">
+        {header}
+        <QueryView query={query}>{() => empty}</QueryView>
+      </ScrollView>
+    );
+  }
+
+  async function readMore() {
+    // Reading on would abandon a refresh that is under way, and leave the earlier pages stale.
+    if (isFetching && !query.isFetchingNextPage) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  const more = isFetchNextPageError ? (
+    <ErrorView error={query.error} onRetry={readMore} />
+  ) : (
+    <LoadingView />
+  );
+  return (
+    <LegendList
+      data={items}
+      extraData={renderItem}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <View className="pb-2">{renderItem(item, items[index - 1])}</View>
+      )}
+      recycleItems={false}
+      estimatedItemSize={TYPICAL_ROW_HEIGHT}
+      onEndReached={hasNextPage ? readMore : undefined}
+      ListHeaderComponent={header}
+      ListFooterComponent={hasNextPage ? more : undefined}
+      keyboardShouldPersistTaps="handled"
+      style={{ flex: 1 }}
+      contentContainerStyle={GUTTERS}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import { useId, useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { palette } from '@/theme/tones';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { InlineError } from './InlineError';
+
+export interface TextBoxProps extends TextInputProps {
+  label: string;
+  /** Keeps the label for screen readers only, as on a search field. */
+  hideLabel?: boolean;
+  icon?: IconName;
+  hint?: string;
+  error?: string;
+  /** Inside the box at its right, such as a timer. */
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+/** A labelled input with its error below. In a form, use `TextField`. */
+export function TextBox({
+  label,
+  hideLabel,
+  icon,
+  hint,
+  error,
+  trailing,
+  secureTextEntry,
+  ...input
+}: TextBoxProps) {
+  const { t } = useTranslation();
+  const noteId = useId();
+  const [focused, setFocused] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+  const border = error ? 'border-danger' : focused ? 'border-brand' : 'border-edge';
+  return (
+    <View className="gap-1.5">
+      {!hideLabel && (
+        <AppText aria-hidden weight="semibold" colour="muted">
+          {label}
+        </AppText>
+      )}
+      <View
+        className={`flex-row items-center gap-2.5 rounded-control border bg-surface pl-4 ${secureTextEntry ? 'pr-1' : 'pr-4'} ${border}`}>
+        {icon && <Icon name={icon} colour={focused ? 'brand' : 'muted'} />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          aria-describedby={error || hint ? noteId : undefined}
+          placeholderTextColor={palette.muted}
+          secureTextEntry={secureTextEntry && !revealed}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+          className="min-h-[52px] min-w-0 flex-1 py-3 font-sans text-[1rem] text-ink web:outline-none"
+        />
+        {trailing}
+        {secureTextEntry && (
+          <IconButton
+            icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+            label={t(revealed ? 'common.conceal' : 'common.reveal')}
+            onPress={() => setRevealed(!revealed)}
+          />
+        )}
+      </View>
+      <InlineError id={noteId} message={error} />
+      {hint && !error ? (
+        <AppText id={noteId} variant="caption">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+/** The count on the Chats tab. */
+export const useChatsBadge = (): number => 0;

@@ -1,0 +1,2 @@
+/** A page cannot hide itself from capture. */
+export const useCaptureGuard = (): boolean => true;

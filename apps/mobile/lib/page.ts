@@ -1,0 +1,11 @@
+import type { TextInput } from 'react-native';
+
+// What a browser needs to be told, and a phone does by itself. See the web twin.
+
+export function describePage(_title: string, _language: string): void {}
+
+export function keepCaret(_input: TextInput | null): void {}
+
+export function listenToKeys(_onKey: (key: string) => void): () => void {
+  return () => {};
+}

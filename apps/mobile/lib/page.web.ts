@@ -1,0 +1,27 @@
+/** The title is the app's name on every screen, as a browser keeps titles in its history. */
+export function describePage(title: string, language: string): void {
+  document.title = title;
+  document.documentElement.lang = language;
+}
+
+/** Keeps the caret before the same digits when regrouping would throw it to the end. */
+export function keepCaret(input: HTMLInputElement | null): void {
+  if (!input || input.selectionEnd === null) return;
+  const typed = input.value;
+  const digitsAfter = typed.slice(input.selectionEnd).replace(/\D/g, '').length;
+  queueMicrotask(() => {
+    if (digitsAfter === 0 || input.value === typed) return;
+    const caret = input.value.search(new RegExp(`(\\D*\\d){${digitsAfter}}$`));
+    if (caret >= 0) input.setSelectionRange(caret, caret);
+  });
+}
+
+/** Hears a hardware keyboard, except while it types into a field. */
+export function listenToKeys(onKey: (key: string) => void): () => void {
+  const hear = ({ key, target, repeat, ctrlKey, metaKey, altKey }: KeyboardEvent) => {
+    const inField = target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement;
+    if (!(inField || repeat || ctrlKey || metaKey || altKey)) onKey(key);
+  };
+  document.addEventListener('keydown', hear);
+  return () => document.removeEventListener('keydown', hear);
+}

@@ -1,0 +1,6 @@
+import type { chat as korean } from '../ko/chat';
+
+export const chat: typeof korean = {
+  refusals: {},
+  reasons: {},
+};

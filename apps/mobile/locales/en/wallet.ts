@@ -1,0 +1,6 @@
+import type { wallet as korean } from '../ko/wallet';
+
+export const wallet: typeof korean = {
+  refusals: {},
+  reasons: {},
+};

@@ -1,0 +1,4 @@
+export const allowance = {
+  refusals: {},
+  reasons: {},
+};

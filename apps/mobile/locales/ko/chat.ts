@@ -1,0 +1,4 @@
+export const chat = {
+  refusals: {},
+  reasons: {},
+};

@@ -1,0 +1,4 @@
+export const draw = {
+  refusals: {},
+  reasons: {},
+};

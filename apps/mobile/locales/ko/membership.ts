@@ -1,0 +1,4 @@
+export const membership = {
+  refusals: {},
+  reasons: {},
+};

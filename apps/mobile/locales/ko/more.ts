@@ -1,0 +1,4 @@
+export const more = {
+  refusals: {},
+  reasons: {},
+};

@@ -1,0 +1,4 @@
+export const pay = {
+  refusals: {},
+  reasons: {},
+};

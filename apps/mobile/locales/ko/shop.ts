@@ -1,0 +1,4 @@
+export const shop = {
+  refusals: {},
+  reasons: {},
+};

@@ -1,0 +1,4 @@
+export const split = {
+  refusals: {},
+  reasons: {},
+};

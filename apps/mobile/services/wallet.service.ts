@@ -1,0 +1,5 @@
+import { routes } from '@wallet/contract';
+
+import { call } from '@/lib/api';
+
+export const readWallet = () => call(routes.readWallet);
