@@ -6,6 +6,7 @@ create table texts (
   part_ids json not null,
   deadline timestamptz,
   watcher json,
+  on_change json,
   created_at timestamptz not null
 );
 create index texts_awaiting_receipts on texts (phone, id) where state = 'sent';

@@ -69,7 +69,9 @@ function afterReceipt(progress: Progress, partId: string, { delivered }: TextRec
   return { state: partIds.length > 0 ? 'sent' : 'delivered', partIds };
 }
 
-function save(step: Step, { id, state, watcher }: TextRow, progress: Progress): void {
+function save(step: Step, { id, state, watcher, onChange }: TextRow, progress: Progress): void {
   step.update('texts', { id }, progress);
-  if (watcher && progress.state !== state) step.tell(watcher.memberId, watcher.topic, watcher.id);
+  if (progress.state === state) return;
+  if (watcher) step.tell(watcher.memberId, watcher.topic, watcher.id);
+  if (onChange) step.schedule(onChange.job, { subjectId: onChange.subjectId });
 }

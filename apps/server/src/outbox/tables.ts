@@ -1,6 +1,7 @@
 import type { LiveEvent, Phone } from '@wallet/contract';
 
 import type { TextReceipt } from '../gateways';
+import type { Job } from '../platform/jobs/job';
 
 /** `sent` is with the gateway. One that `failed` in an outage may yet be sent when it ends. */
 export type TextState = 'queued' | 'sent' | 'delivered' | 'failed';
@@ -12,6 +13,12 @@ export interface TextWatcher {
   id?: string;
 }
 
+/** The job that runs when a text's state changes, for a feature that stores what it shows of it. */
+export interface TextFollowUp {
+  job: Job<{ subjectId: string }>;
+  subjectId: string;
+}
+
 /** How far a text has got. Its words are only in its job, and go with it. */
 export interface TextRow {
   id: string;
@@ -21,6 +28,7 @@ export interface TextRow {
   partIds: string[];
   deadline: Date | null;
   watcher: TextWatcher | null;
+  onChange: TextFollowUp | null;
   createdAt: Date;
 }
 

@@ -11,7 +11,7 @@ import {
   recordSending,
   textsKey,
 } from './delivery';
-import type { TextRow, TextWatcher } from './tables';
+import type { TextFollowUp, TextRow, TextWatcher } from './tables';
 
 /** About half an hour of growing delays. */
 const MAX_ATTEMPTS = 11;
@@ -28,12 +28,14 @@ export interface OutgoingText {
   /** From then on it is not sent. */
   deadline?: Date;
   tell?: TextWatcher;
+  onChange?: TextFollowUp;
 }
 
 const sendText = defineJob<{ textId: string; body: TextBody }>('send_text');
 
 /** Sends a text after the commit. Returns the id of its row in `texts`. */
-export function queueText(changes: Changes, { to, body, deadline, tell }: OutgoingText): string {
+export function queueText(changes: Changes, text: OutgoingText): string {
+  const { to, body, deadline, tell, onChange } = text;
   const textId = newId();
   changes.insert('texts', {
     id: textId,
@@ -42,6 +44,7 @@ export function queueText(changes: Changes, { to, body, deadline, tell }: Outgoi
     partIds: [],
     deadline: deadline ?? null,
     watcher: tell ?? null,
+    onChange: onChange ?? null,
     createdAt: changes.now,
   });
   changes.schedule(sendText, { textId, body });
