@@ -1,4 +1,5 @@
 export * from './event-reader';
+export * from './members';
 export * from './poll';
 export * from './route-client';
 export * from './sandbox-client';

@@ -111,7 +111,7 @@ const answers = {
 export const ticketAnswerSchema = shape(answers);
 export type TicketAnswer = InferType<typeof ticketAnswerSchema>;
 
-/** `pending` is a top-up, or a card that holds money. */
+/** `pending` is a top-up, or a card that still waits for an answer, sent or received. */
 export const CLOSE_BLOCKERS = ['balance', 'pending', 'coupon'] as const;
 export type CloseBlocker = (typeof CLOSE_BLOCKERS)[number];
 
