@@ -1,5 +1,6 @@
 import type { Addressee, Phone } from '@wallet/contract';
 
+import { reachMember } from '../identity';
 import { memberKey, numberKey, type Key, type Member, type MemberCall, type Step } from '../ledger';
 import { refuse, refuseField } from '../platform/refusal';
 import type { Services } from '../services';
@@ -78,7 +79,7 @@ async function guessPeer(services: Services, ownerId: string, to: Addressee): Pr
     return { to: { threadId }, peerId: side?.peerId, keys: peerKeys(side) };
   }
   if (!phone) throw new Error('An addressee is a number or a thread');
-  const peerId = (await services.find('members', { phone }))?.id;
+  const peerId = (await reachMember(services, phone))?.id;
   return { to: { phone }, peerId, keys: [peerId ? memberKey(peerId) : numberKey(phone)] };
 }
 

@@ -57,6 +57,7 @@ export function invite(
     to: side.waitingPhone,
     body: word(maskName(name), formatWon(card.amount, language), deadline),
     deadline: expiresAt,
+    onChange: { job: trackInvitation, subjectId: card.id },
   });
   return { invitationId, textDelivery: 'queued' };
 }
