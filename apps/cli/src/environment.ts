@@ -1,4 +1,4 @@
-import { StartError } from '@wallet/server';
+import { isLoopback, StartError } from '@wallet/server';
 import { number, string, ValidationError, type AnyObjectSchema, type InferType } from 'yup';
 
 export type Environment = Record<string, string | undefined>;
@@ -13,7 +13,7 @@ export function wholeNumber(min: number, max: number) {
   return number().typeError(fault).integer(fault).min(min, fault).max(max, fault);
 }
 
-export const port = (fallback: number) => wholeNumber(0, 65_535).default(fallback);
+export const port = () => wholeNumber(0, 65_535);
 
 export const requestsPerSecond = () => wholeNumber(1, 1_000_000);
 
@@ -29,10 +29,24 @@ export const databaseUrl = () =>
     (url) => !url || (/^postgres(ql)?:\/\//.test(url) && URL.canParse(url))
   );
 
+/** For a database that may hold real members. */
+export const secureDatabaseUrl = () =>
+  databaseUrl().test(
+    'tls',
+    'must have sslmode=verify-full unless the database is on this machine',
+    (url = '') => !URL.canParse(url) || isSecure(new URL(url))
+  );
+
+function isSecure({ hostname, searchParams }: URL): boolean {
+  // The driver takes the last of a repeated parameter, and `host` over the URL's own.
+  const { host = decodeURIComponent(hostname), sslmode } = Object.fromEntries(searchParams);
+  return sslmode === 'verify-full' || isLoopback(host) || host.startsWith('/');
+}
+
 export const splitList = (text: string): string[] => text.split(',').map((item) => item.trim());
 
 export function refuseToStart(faults: string[]): never {
-  throw new StartError(['These settings need attention:', ...faults].join('\n  - '));
+  throw new StartError([...new Set(faults)].join('\n'));
 }
 
 /** The settings, or one error that names every fault. An empty variable counts as unset. */
@@ -46,6 +60,6 @@ export function readEnvironment<S extends AnyObjectSchema>(
     return schema.validateSync(Object.fromEntries(filled), options) as InferType<S>;
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
-    refuseToStart([...new Set(error.inner.map(({ path, message }) => `${path} ${message}`))]);
+    refuseToStart(error.inner.map(({ path, message }) => `${path} ${message}.`));
   }
 }

@@ -1,5 +1,6 @@
 export { addCouponProduct } from './coupons';
 export * from './gateways';
+export { countPinsByKey, findKeyFaults, holdsRealMoney } from './key-checks';
 export { migrate } from './migrations';
 export { addMerchant, issueTillKey } from './payments';
 export type { Driver } from './platform/database/driver';
@@ -9,7 +10,7 @@ export { listen } from './platform/http/listen';
 export { describeApi } from './platform/http/openapi';
 export { fingerprint, newToken } from './platform/ids';
 export { defineJob } from './platform/jobs/job';
-export { Keyring } from './platform/keyring';
+export { Keyring, type VersionedKey } from './platform/keyring';
 export { createLog, type Log } from './platform/log';
 export type { Settings } from './platform/settings';
 export { StartError } from './platform/start-error';

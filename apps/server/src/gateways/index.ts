@@ -1,3 +1,3 @@
 export type * from './gateways';
 export { openGateways, type OpenGateways } from './open';
-export { readGatewaySettings, type GatewaySettings } from './settings';
+export { isLoopback, readGatewaySettings, type GatewaySettings } from './settings';

@@ -5,6 +5,11 @@ create table clock (
 );
 insert into clock (offset_ms) values (0);
 
+create table key_checks (
+  version text primary key,
+  digest text not null
+);
+
 create table jobs (
   id uuid primary key,
   kind text not null,

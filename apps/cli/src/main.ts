@@ -1,0 +1,84 @@
+#!/usr/bin/env node
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { countPinsByKey, migrate, StartError, type Driver } from '@wallet/server';
+import { program } from 'commander';
+import { object, string } from 'yup';
+
+import manifest from '../../../package.json' with { type: 'json' };
+import { placeOf, withDatabase } from './database';
+import { readEnvironment, secureDatabaseUrl } from './environment';
+import { newKey } from './keys';
+import { startLocal, type LocalOptions } from './local';
+import { startProduction } from './production';
+import { serveUntilStopped } from './shutdown';
+import { welcome } from './welcome';
+
+// The build puts the web app beside this file.
+const webRoot = [path.join(import.meta.dirname, 'web')].find((folder) => fs.existsSync(folder));
+
+async function serveLocally(options: LocalOptions): Promise<void> {
+  const local = await startLocal(process.env, options);
+  serveUntilStopped(local);
+  console.log(welcome(local));
+}
+
+function onDatabase<Result>(task: (driver: Driver) => Promise<Result>): Promise<Result> {
+  const schema = object({ DATABASE_URL: secureDatabaseUrl(), DATA_DIR: string() });
+  return withDatabase(placeOf(readEnvironment(schema, process.env)), task);
+}
+
+program
+  .name(manifest.name)
+  .description(manifest.description)
+  .version(manifest.version)
+  .showHelpAfterError()
+  .addHelpText(
+    'after',
+    `
+Settings come from the environment: PORT (4000), OFFICE_PORT (4001), SANDBOX_PORT (4002),
+and DATABASE_URL or DATA_DIR. The rest are in
+${path.join(import.meta.dirname, '../docs/running.md')}`
+  );
+
+program
+  .command('start', { isDefault: true })
+  .description('serve the app, API, back office and sandbox, with play money (the default)')
+  .action(() => serveLocally({ webRoot }));
+
+program
+  .command('stand-in')
+  .description('the same without the app, and in memory unless DATABASE_URL is set')
+  .action(() => serveLocally({ inMemory: true }));
+
+program
+  .command('production')
+  .description("run one node on the issuer's own database and gateways")
+  .action(async () => serveUntilStopped(await startProduction(process.env, webRoot)));
+
+program
+  .command('migrate')
+  .description('bring the database up to date')
+  .action(async () => {
+    const ran = await onDatabase(migrate);
+    console.log([...ran.map((name) => `Ran ${name}`), 'The database is up to date.'].join('\n'));
+  });
+
+program
+  .command('new-key')
+  .description('print a new key for WALLET_KEYS')
+  .action(() => console.log(newKey()));
+
+program
+  .command('key-usage')
+  .description('count the PINs that each key still guards')
+  .action(async () => {
+    const counts = [...(await onDatabase(countPinsByKey))];
+    console.log(['key\tPINs', ...counts.map((count) => count.join('\t'))].join('\n'));
+  });
+
+await program.parseAsync().catch((error: unknown) => {
+  console.error(error instanceof StartError ? error.message : error);
+  process.exit(1);
+});
