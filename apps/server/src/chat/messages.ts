@@ -24,6 +24,7 @@ export function postMessage(step: Step, pair: Pair, content: NewMessage): Messag
     revision: seq,
     senderId: own.ownerId,
     recipientId: own.peerId,
+    requestId: content.requestId ?? null,
     kind: content.kind,
     text: content.text || null,
     amount: content.amount ?? null,

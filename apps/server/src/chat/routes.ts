@@ -23,7 +23,8 @@ export function mountChat(api: Api, services: Services): void {
   api.handle(routes.sendText, (call) =>
     actToward(services, call, call.body.to, (step, pair) => {
       if (!pair.peer) refuse('members_only');
-      const message = postMessage(step, pair, { kind: 'text', text: call.body.text });
+      const { body, requestId } = call;
+      const message = postMessage(step, pair, { kind: 'text', text: body.text, requestId });
       return toMessage(message, message.senderId, step.now);
     })
   );

@@ -40,6 +40,8 @@ export interface MessageRow {
   senderId: string;
   /** Null if it went to a non-member, until it is handed over. Nobody else but the sender sees it. */
   recipientId: string | null;
+  /** The request id that a text was sent under. */
+  requestId: string | null;
   kind: MessageKind;
   text: string | null;
   amount: Won | null;

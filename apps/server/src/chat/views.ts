@@ -64,6 +64,7 @@ export async function findCounterpart(find: Find, side: SideRow): Promise<Counte
 
 /** A draw's result needs `showMessage`, which also names the payer. */
 export function toMessage(row: MessageRow, viewerId: string, now: Date): Message {
+  const mine = row.senderId === viewerId;
   const moneyStatus = cardStatusAt(row, now);
   const settledAt = moneyStatus === 'expired' ? row.expiresAt : row.settledAt;
   return {
@@ -72,7 +73,8 @@ export function toMessage(row: MessageRow, viewerId: string, now: Date): Message
     seq: row.seq,
     revision: row.revision,
     senderId: row.senderId,
-    mine: row.senderId === viewerId,
+    mine,
+    requestId: mine ? row.requestId : null,
     kind: row.kind,
     text: row.text,
     amount: row.amount,

@@ -34,6 +34,7 @@ create table messages (
   revision integer not null,
   sender_id uuid not null,
   recipient_id uuid,
+  request_id uuid,
   kind text not null,
   text text,
   amount integer,

@@ -47,6 +47,8 @@ export const messageSchema = shape({
   senderId: idField().required(),
   /** Whether the viewer sent it. */
   mine: flagField().required(),
+  /** On the viewer's own text, so that the app can tell it from the copy that it shows meanwhile. */
+  requestId: idField().nullable().defined(),
   kind: choiceField(MESSAGE_KINDS).required(),
   /** On a card, the note. */
   text: stringField().nullable().defined(),
