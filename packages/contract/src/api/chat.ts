@@ -36,8 +36,7 @@ export type TextDelivery = (typeof TEXT_DELIVERIES)[number];
 export const REPORT_REASONS = ['fraud', 'spam', 'abuse', 'other'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
-/** A text or a card, as the member who asks may see it. */
-export const messageSchema = shape({
+export const messageFields = {
   id: idField().required(),
   threadId: idField().required(),
   /** Its place in the thread. It rises, with gaps. */
@@ -70,7 +69,10 @@ export const messageSchema = shape({
   remindedAt: instantField().nullable().defined(),
   /** When it was claimed, paid, cancelled or expired. */
   settledAt: instantField().nullable().defined(),
-});
+};
+
+/** A text or a card, as the member who asks may see it. */
+export const messageSchema = shape(messageFields);
 export type Message = InferType<typeof messageSchema>;
 
 /** The other person of a thread, as the member who asks may see them. */
@@ -124,6 +126,10 @@ export const namesOneAddressee = (to?: { phone?: unknown; threadId?: unknown }):
 export const addresseeSchema = shape(addresseeFields).test(namesOneAddressee);
 export type Addressee = InferType<typeof addresseeSchema>;
 
+const messagePage = {
+  items: array(messageSchema).required(),
+  next: stringField().nullable().defined(),
+};
 const byId = shape({ id: idField().required() });
 const seqText = () => stringField().matches(/^\d{1,9}$/);
 
@@ -189,7 +195,7 @@ export const chatRoutes = defineRoutes({
     access: 'member',
     params: byId,
     query: shape({ cursor: seqText() }),
-    reply: listOf(messageSchema).shape({ revision: integerField().required() }),
+    reply: shape({ ...messagePage, revision: integerField().required() }),
   },
   listThreadChanges: {
     method: 'GET',
@@ -200,7 +206,7 @@ export const chatRoutes = defineRoutes({
     access: 'member',
     params: byId,
     query: shape({ since: seqText().required() }),
-    reply: listOf(messageSchema).shape({ thread: threadSchema }),
+    reply: shape({ ...messagePage, thread: threadSchema }),
   },
   listOpenCards: {
     method: 'GET',

@@ -4,7 +4,7 @@ import { amountField, flagField, idField, listOf, pinField, proseField, shape } 
 import { TRANSFER_RANGE } from '../limits';
 import { defineRoutes } from '../route';
 import { HOUR_MS, MINUTE_MS } from '../time';
-import { addresseeSchema, counterpartSchema, messageSchema } from './chat';
+import { addresseeSchema, counterpartSchema, messageFields, messageSchema } from './chat';
 
 export * from '../cards';
 
@@ -18,7 +18,8 @@ export const MAX_INVITATIONS_A_DAY = 3;
 export const noteField = () => proseField(MAX_NOTE_CHARACTERS);
 
 /** A card away from its thread, with all that its receipt shows. */
-export const cardDetailSchema = messageSchema.shape({
+export const cardDetailSchema = shape({
+  ...messageFields,
   counterpart: counterpartSchema,
   /** The viewer's own line in History, once the card has moved their money. */
   transactionId: idField().nullable().defined(),
