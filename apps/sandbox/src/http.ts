@@ -17,7 +17,7 @@ export class Rejection extends Error {
   constructor(
     readonly status: number,
     readonly code: string,
-    readonly facts: object = {}
+    readonly facts: { field?: string; reason?: string } = {}
   ) {
     super(code);
   }

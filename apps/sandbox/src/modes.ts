@@ -22,7 +22,7 @@ export const MODE_CHOICES = {
   points: COMMON,
 } as const;
 
-type Party = keyof typeof MODE_CHOICES;
+export type Party = keyof typeof MODE_CHOICES;
 export type Modes = { [P in Party]: (typeof MODE_CHOICES)[P][number] };
 
 const modeChangeSchema = shape({
@@ -53,22 +53,17 @@ export async function behave<P extends Party>(context: Context, party: P): Promi
   return mode === 'down' ? reject(503, 'unavailable') : mode;
 }
 
-export function mountModes(context: Context): void {
-  const { http, store } = context;
-  http.get('/modes', () => readModes(context));
+export async function setModes(context: Context, change: unknown): Promise<Modes> {
+  const { carrier, ...named } = modeChangeSchema.validateSync(change);
+  await context.store.rows(
+    `insert into sandbox.modes select * from json_each_text($1::text::json)
+     on conflict (party) do update set mode = excluded.mode`,
+    JSON.stringify({ ...named, alpha: named.alpha ?? carrier, beta: named.beta ?? carrier })
+  );
+  return readModes(context);
+}
 
-  http.put('/modes', async ({ body }) => {
-    const {
-      carrier,
-      alpha = carrier,
-      beta = carrier,
-      ...rest
-    } = modeChangeSchema.validateSync(body);
-    await store.rows(
-      `insert into sandbox.modes select * from json_each_text($1::text::json)
-       on conflict (party) do update set mode = excluded.mode`,
-      JSON.stringify({ alpha, beta, ...rest })
-    );
-    return readModes(context);
-  });
+export function mountModes(context: Context): void {
+  context.http.get('/modes', () => readModes(context));
+  context.http.put('/modes', ({ body }) => setModes(context, body));
 }

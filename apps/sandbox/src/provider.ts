@@ -48,6 +48,7 @@ const chargeSchema = shape({
   amount: integerField().min(1).required(),
 });
 const extraCallbackSchema = shape({
+  reference: stringField().required(),
   result: choiceField(RESULTS),
   amount: integerField(),
   delaySeconds: secondsField(),
@@ -61,7 +62,10 @@ export class Provider {
   constructor(private readonly context: Context) {
     this.#partner = new Partner(context, 'provider');
     this.#serveWallet();
-    this.#serveControls();
+
+    const readQuery = listQuery({ reference: stringField() });
+    context.http.get('/charges', (request) => context.store.page('charges', readQuery(request)));
+    context.http.post('/charges/callback', ({ body }) => this.callBackAgain(body));
   }
 
   environment(url: string): Environment {
@@ -85,6 +89,21 @@ export class Provider {
     });
     await response.arrayBuffer();
     return response.status;
+  }
+
+  /** One more callback for a charge, true to it or not. A delayed one has no `status` yet. */
+  async callBackAgain(asked: unknown): Promise<{ status: number | null }> {
+    const { reference, amount, result, delaySeconds } = extraCallbackSchema.validateSync(asked);
+    const [charge] = (await this.context.store.page<Charge>('charges', { reference })).items;
+    if (!charge?.amount || !charge.result) reject(404, 'not_found');
+    const callback = {
+      reference,
+      amount: amount ?? charge.amount,
+      result: result ?? charge.result,
+    };
+    if (!delaySeconds) return { status: await this.callBack(callback) };
+    await this.#callBackIn(delaySeconds, callback);
+    return { status: null };
   }
 
   async #callBackIn(seconds: number, callback: Callback): Promise<void> {
@@ -125,27 +144,6 @@ export class Provider {
         reference
       );
       return {};
-    });
-  }
-
-  #serveControls(): void {
-    const { http, store } = this.context;
-    const readQuery = listQuery({ reference: stringField() });
-    http.get('/charges', (request) => store.page('charges', readQuery(request)));
-
-    http.post('/charges/:reference/callback', async ({ params, body }) => {
-      const { reference } = referenceSchema.validateSync(params);
-      const [charge] = (await store.page<Charge>('charges', { reference })).items;
-      if (!charge?.amount || !charge.result) reject(404, 'not_found');
-      const {
-        amount = charge.amount,
-        result = charge.result,
-        delaySeconds,
-      } = extraCallbackSchema.validateSync(body ?? {});
-      const callback = { reference, amount, result };
-      if (!delaySeconds) return { status: await this.callBack(callback) };
-      await this.#callBackIn(delaySeconds, callback);
-      return { status: null };
     });
   }
 }

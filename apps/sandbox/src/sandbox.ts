@@ -5,6 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { mountCarrier } from './carrier/camara';
 import { CARRIERS, mountLines } from './carrier/lines';
 import { mountClock } from './clock';
+import { mountConsole } from './console/routes';
 import type { Context, Environment, WalletLink } from './context';
 import { createHttp } from './http';
 import { startMailServer } from './mail';
@@ -14,7 +15,6 @@ import { Provider, type Callback } from './provider';
 import { startTextCentre } from './texts/centre';
 import { mountTextInbox } from './texts/inbox';
 import { Receipts } from './texts/receipts';
-import { mountTills } from './tills';
 
 export interface SandboxOptions extends Pick<Context, 'store' | 'sealer'> {
   /** Opens the sandbox's HTTP port, and resolves with its URL. */
@@ -64,7 +64,10 @@ async function startParties(context: Context, listen: SandboxOptions['listen']) 
   mountModes(context);
   mountClock(context, receipts);
   mountTextInbox(context);
-  mountTills(context);
+  context.http.get('/tills', async () => ({
+    items: await (await context.wallet).listTills(),
+    next: null,
+  }));
   await mountLines(context);
 
   const provider = new Provider(context);
@@ -72,6 +75,7 @@ async function startParties(context: Context, listen: SandboxOptions['listen']) 
   const points = mountPoints(context);
   const texts = await startTextCentre(context, receipts);
   const mail = await startMailServer(context);
+  mountConsole(context, provider);
   const url = await listen(context.http);
 
   const environment = {

@@ -86,17 +86,18 @@ export class SandboxStore {
   /** Newest first. The filter's keys are column names, so they must come from a schema. */
   async page<Row>(
     table: Listed,
-    { cursor, ...filter }: Record<string, string | undefined>
+    { cursor, ...filter }: Record<string, string | undefined>,
+    size = PAGE_ITEMS
   ): Promise<List<Row>> {
     const given = Object.entries(filter).filter(([, value]) => value !== undefined);
     const found = await this.rows<Row & { id: number }>(
       `select * from sandbox.${table}
        where id < $1 ${given.map(([column], at) => `and "${column}" = $${at + 2}`).join(' ')}
-       order by id desc limit ${PAGE_ITEMS + 1}`,
+       order by id desc limit ${size + 1}`,
       cursor ?? Number.MAX_SAFE_INTEGER,
       ...given.map(([, value]) => value)
     );
-    const items = found.slice(0, PAGE_ITEMS);
+    const items = found.slice(0, size);
     return { items, next: found.length > items.length ? String(items.at(-1)?.id) : null };
   }
 }

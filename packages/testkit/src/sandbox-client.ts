@@ -87,7 +87,7 @@ export function createSandboxClient(url: string) {
     sendCallback: (
       reference: string,
       change: Partial<Omit<Callback, 'reference'>> & { delaySeconds?: number } = {}
-    ) => ask<{ status: number | null }>('POST', `/charges/${reference}/callback`, change),
+    ) => ask<{ status: number | null }>('POST', '/charges/callback', { reference, ...change }),
     credits: (reference = '') => list<Credit>('/credits', { reference }),
   };
 }

@@ -64,42 +64,28 @@ export async function findLine({ store }: Context, phone: string): Promise<Line 
   return (await store.rows<Line>('select * from sandbox.lines where phone = $1', phone))[0];
 }
 
-export async function mountLines({ http, store, now }: Context): Promise<void> {
-  await store.rows(FIRST_LINES);
+export async function setLine({ store, now }: Context, change: unknown): Promise<Line> {
+  const { phone, name, birthDate, newHolder, ...rest } = lineChangeSchema.validateSync(change);
+  const at = await now();
+  const record = [phone, name, birthDate, rest.carrier, rest.checkable ?? true];
+  const [line] = await store.rows<Line>(SET_LINE, ...record, newHolder ? seoulDate(at) : null, at);
+  return line ?? reject(404, 'not_found');
+}
 
+export async function changeSim({ store, now }: Context, which: unknown): Promise<Line> {
+  const [line] = await store.rows<Line>(
+    'update sandbox.lines set "simChangedAt" = $2 where phone = $1 returning *',
+    simChangeSchema.validateSync(which).phone,
+    await now()
+  );
+  return line ?? reject(404, 'not_found');
+}
+
+export async function mountLines(context: Context): Promise<void> {
+  const { http, store } = context;
+  await store.rows(FIRST_LINES);
   const readQuery = listQuery({ phone: phoneField() });
   http.get('/lines', (request) => store.page('lines', readQuery(request)));
-
-  http.put('/lines', async ({ body }) => {
-    const {
-      phone,
-      name,
-      birthDate,
-      carrier,
-      checkable = true,
-      newHolder,
-    } = lineChangeSchema.validateSync(body);
-    const at = await now();
-    const changedHandsOn = newHolder ? seoulDate(at) : null;
-    const [line] = await store.rows(
-      SET_LINE,
-      phone,
-      name,
-      birthDate,
-      carrier,
-      checkable,
-      changedHandsOn,
-      at
-    );
-    return line;
-  });
-
-  http.post('/lines/sim-change', async ({ body }) => {
-    const [line] = await store.rows<Line>(
-      'update sandbox.lines set "simChangedAt" = $2 where phone = $1 returning *',
-      simChangeSchema.validateSync(body).phone,
-      await now()
-    );
-    return line ?? reject(404, 'not_found');
-  });
+  http.put('/lines', ({ body }) => setLine(context, body));
+  http.post('/lines/sim-change', ({ body }) => changeSim(context, body));
 }

@@ -1,4 +1,4 @@
-import { phoneField, type Phone } from '@wallet/contract';
+import { phoneField, type List, type Phone } from '@wallet/contract';
 
 import type { Context } from '../context';
 import { listQuery } from '../http';
@@ -19,11 +19,17 @@ export async function deliverText({ store, sealer, now }: Context, phone: Phone,
   );
 }
 
-export function mountTextInbox({ http, store, sealer }: Context): void {
+export async function listTexts(
+  { store, sealer }: Context,
+  query: Record<string, string | undefined>,
+  size?: number
+): Promise<List<ReceivedText>> {
+  const { items, next } = await store.page<ReceivedText>('texts', query, size);
+  const opened = items.map(async (item) => ({ ...item, text: await sealer.unseal(item.text) }));
+  return { items: await Promise.all(opened), next };
+}
+
+export function mountTextInbox(context: Context): void {
   const readQuery = listQuery({ phone: phoneField() });
-  http.get('/texts', async (request) => {
-    const { items, next } = await store.page<ReceivedText>('texts', readQuery(request));
-    const opened = items.map(async (item) => ({ ...item, text: await sealer.unseal(item.text) }));
-    return { items: await Promise.all(opened), next };
-  });
+  context.http.get('/texts', (request) => listTexts(context, readQuery(request)));
 }

@@ -8,6 +8,9 @@ import type { SmppSettings } from '../settings';
 
 const SMPP_3_4 = 0x34;
 
+// To read a `message_payload` the package assigns to this undeclared name, which a bundle forbids.
+Object.assign(globalThis, { skipUdh: undefined });
+
 export interface LinkTiming {
   responseTimeoutMs: number;
   keepAliveMs: number;

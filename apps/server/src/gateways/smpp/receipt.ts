@@ -20,7 +20,7 @@ const FINAL_STATES = [
  */
 export function readReceipt(pdu: Pdu): TextReceipt | undefined {
   if (((pdu.esm_class ?? 0) & MESSAGE_TYPE_BITS) !== DELIVERY_RECEIPT) return undefined;
-  const wording = String(pdu.short_message?.message ?? '');
+  const wording = String((pdu.message_payload ?? pdu.short_message)?.message ?? '');
   const partId = pdu.receipted_message_id ?? /\bid:(\S+)/i.exec(wording)?.[1];
   const told = pdu.message_state ?? /\bstat:(\w+)/i.exec(wording)?.[1]?.toUpperCase();
   const final = FINAL_STATES.find(({ state, word }) => told === state || told === word);

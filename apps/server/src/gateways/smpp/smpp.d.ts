@@ -17,6 +17,7 @@ declare module 'smpp' {
     registered_delivery?: number;
     /** A Buffer when the package does not know the `data_coding`. */
     short_message?: { message: string | Buffer; udh?: Buffer[] };
+    message_payload?: { message: string | Buffer };
     message_id?: string;
     receipted_message_id?: string;
     message_state?: number;
@@ -27,8 +28,6 @@ declare module 'smpp' {
   export interface Session extends EventEmitter<{ pdu: [Pdu]; error: [Error]; close: [] }> {
     /** False when the socket can no longer be written to. */
     send(pdu: Pdu, onResponse?: (response: Pdu) => void): boolean;
-    close(): void;
-    destroy(): void;
   }
 
   type StatusName =
@@ -39,7 +38,6 @@ declare module 'smpp' {
     | 'INVDSTADR'
     | 'INVPASWD'
     | 'MSGQFUL'
-    | 'SYSERR'
     | 'THROTTLED'
     | 'X_P_APPN'
     | 'X_R_APPN'
