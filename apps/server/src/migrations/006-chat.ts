@@ -53,9 +53,14 @@ create table messages (
 );
 create unique index messages_order on messages (thread_id, seq);
 create index messages_changed on messages (thread_id, revision) where revision > seq;
-create index messages_open on messages (thread_id, seq) where money_status = 'pending';
-create index messages_open_from on messages (sender_id) where money_status = 'pending';
-create index messages_open_to on messages (recipient_id, id) where money_status = 'pending';
+-- Each names its first column in its condition. While few cards are pending the planner would
+-- otherwise take any of the three for any query, and keep a plan that reads it whole.
+create index messages_open on messages (thread_id, seq)
+  where money_status = 'pending' and thread_id is not null;
+create index messages_open_from on messages (sender_id)
+  where money_status = 'pending' and sender_id is not null;
+create index messages_open_to on messages (recipient_id, id)
+  where money_status = 'pending' and recipient_id is not null;
 
 create function refuse_second_settlement() returns trigger language plpgsql
   as $$ begin raise exception 'a card leaves pending only once'; end $$;

@@ -10,6 +10,7 @@ create table allowances (
   retrying boolean not null,
   active boolean not null
 );
-create index allowances_given on allowances (from_id, id) where active;
-create index allowances_received on allowances (to_id) where active;
+-- Naming the column in the condition keeps the planner from reading the other index whole.
+create index allowances_given on allowances (from_id, id) where active and from_id is not null;
+create index allowances_received on allowances (to_id) where active and to_id is not null;
 `;
