@@ -75,7 +75,8 @@ async function findWaiting({ db, id, now }: Viewer, sides: SideRow[]): Promise<W
   const threadIds = sides.map(({ threadId }) => threadId);
   const newest = selectOpenCards(db, now)
     .where('threadId', '=', sql.ref<string>('listed'))
-    .where('recipientId', '=', id)
+    // With `=`, the planner may walk all of the member's open cards once for each thread.
+    .where('recipientId', 'is not distinct from', id)
     .orderBy('seq', 'desc')
     .limit(1);
   const cards = await db
