@@ -51,7 +51,9 @@ export function shape<Fields extends ObjectShape>(fields: Fields) {
   return object(fields)
     .transform((value: unknown, _, schema) =>
       value && schema.isType(value)
-        ? Object.fromEntries(Object.entries(value).filter(([key]) => Object.hasOwn(fields, key)))
+        ? Object.fromEntries(
+            Object.entries(value).filter(([key]) => Object.hasOwn(schema.fields, key))
+          )
         : value
     )
     .default(undefined)
