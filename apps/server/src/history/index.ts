@@ -1,4 +1,2 @@
-import type { Api } from '../platform/http/api';
-import type { Services } from '../services';
-
-export function mountHistory(_api: Api, _services: Services): void {}
+export { pageOfHistory } from './lines';
+export { mountHistory } from './routes';

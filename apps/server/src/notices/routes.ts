@@ -4,8 +4,12 @@ import { pageById } from '../platform/database/page-by-id';
 import type { Api } from '../platform/http/api';
 import { refuse } from '../platform/refusal';
 import type { Services } from '../services';
+import { handleReceipts } from './receipts';
 
-export function mountNotices(api: Api, { db, find, act }: Services): void {
+export function mountNotices(api: Api, services: Services): void {
+  const { db, find, act } = services;
+  handleReceipts(services);
+
   api.handle(routes.listNotices, async ({ caller: { memberId }, query: { cursor } }) => {
     const notices = db
       .selectFrom('notices')
