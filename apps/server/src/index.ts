@@ -2,6 +2,7 @@ export { addCouponProduct } from './coupons';
 export * from './gateways';
 export { countPinsByKey, findKeyFaults, holdsRealMoney } from './key-checks';
 export { migrate } from './migrations';
+export { addOperator, removeOperator } from './office';
 export { addMerchant, issueTillKey } from './payments';
 export type { Driver } from './platform/database/driver';
 export { openInMemory, openOnDisk } from './platform/database/embedded';

@@ -13,11 +13,11 @@ create index merchants_by_category on merchants (category, id);
 create table till_keys (
   fingerprint text collate "C" primary key,
   merchant_id uuid not null references merchants,
-  id uuid not null,
+  id uuid not null unique,
   label text not null,
-  issued_at timestamptz not null,
-  unique (merchant_id, id)
+  issued_at timestamptz not null
 );
+create index till_keys_by_merchant on till_keys (merchant_id, id);
 
 create table pay_codes (
   id uuid primary key,

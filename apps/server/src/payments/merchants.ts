@@ -41,8 +41,8 @@ export function issueTillKey(
   return key;
 }
 
-export function revokeTillKey(changes: Changes, merchantId: string, id: string): void {
-  changes.delete('tillKeys', { merchantId, id });
+export function revokeTillKey(changes: Changes, id: string): void {
+  changes.delete('tillKeys', { id });
 }
 
 export function mountMerchants(api: Api, { db, find }: Services): void {
