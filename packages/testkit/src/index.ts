@@ -1,5 +1,7 @@
 export * from './event-reader';
 export * from './members';
+export * from './money';
+export * from './office';
 export * from './poll';
 export * from './route-client';
 export * from './sandbox-client';
