@@ -9,7 +9,10 @@ import { isLoopback, type SmtpSettings } from './settings';
 const CONNECT_TIMEOUT_MS = 5000;
 const SEND_TIMEOUT_MS = 20_000;
 
-export function createSmtpGateway(settings: SmtpSettings): MailGateway {
+export function createSmtpGateway(
+  settings: SmtpSettings,
+  timeoutMs = SEND_TIMEOUT_MS
+): MailGateway {
   const { host, port, tls, user, password, from } = settings;
   const options = {
     host,
@@ -26,7 +29,7 @@ export function createSmtpGateway(settings: SmtpSettings): MailGateway {
     async send({ to, subject, body }) {
       // The library times each step alone. Ending our own socket bounds them all together.
       const socket = new Socket().setNoDelay();
-      const cutOff = setTimeout(() => socket.destroy(new GatewayFault('timeout')), SEND_TIMEOUT_MS);
+      const cutOff = setTimeout(() => socket.destroy(new GatewayFault('timeout')), timeoutMs);
       try {
         await createTransport({ ...options, socket }).sendMail({
           from,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { MINUTE_MS, type Phone } from '@wallet/contract';
+import type { Phone } from '@wallet/contract';
 import { SignJWT } from 'jose';
 
 import { GatewayFault, post, underRoot, type Reply } from '../post';
@@ -10,8 +10,7 @@ import type { Operation } from './operations';
 const JWT_BEARER = 'urn:ietf:params:oauth:grant-type:jwt-bearer';
 const PURPOSE = 'dpv:FraudPreventionAndDetection';
 const ASSERTION_LIFE = '120s';
-/** How long a granted token vouches for our key and our clock. */
-const GRANT_VOUCHES_MS = 10 * MINUTE_MS;
+const REFUSED_GRANT = 'token 400 invalid_grant';
 
 type LineOutcome = 'unknown_number' | 'uncheckable';
 
@@ -23,17 +22,10 @@ const LINE_ERRORS: Record<string, LineOutcome> = {
   '403 KNOW_YOUR_CUSTOMER.ID_DOCUMENT_MISMATCH': 'uncheckable',
 };
 
-/** A working carrier's word that it has no answer about this line. */
-export class LineNotServed extends Error {
-  constructor(readonly outcome: LineOutcome) {
-    super(outcome);
-  }
-}
-
 /** One carrier's CAMARA endpoints. */
 export class CamaraClient {
   readonly name: string;
-  #lastGrantAtMs = -Infinity;
+  #lastGrant?: { scope: string; phone: Phone };
 
   constructor(private readonly settings: CarrierSettings) {
     this.name = settings.name;
@@ -51,11 +43,21 @@ export class CamaraClient {
         headers: { authorization, 'x-correlator': randomUUID() },
         signal,
       });
-      if (reply.status === 200) return answer.validateSync(reply.body);
-      const code = errorCode(reply, 'code');
-      const outcome = LINE_ERRORS[code];
-      throw outcome ? new LineNotServed(outcome) : new GatewayFault(code);
+      if (reply.status !== 200) throw new GatewayFault(errorCode(reply, 'code'));
+      return answer.validateSync(reply.body);
     };
+  }
+
+  /** What a failed call says about the line. Rejects when it says only that something is broken. */
+  async readFailure(failure: unknown, signal: AbortSignal): Promise<LineOutcome> {
+    const code = failure instanceof GatewayFault ? failure.code : '';
+    const outcome = LINE_ERRORS[code];
+    if (outcome) return outcome;
+    if (code !== REFUSED_GRANT || !this.#lastGrant) throw failure;
+    // That error covers both a number that the carrier does not know and an assertion that it does
+    // not trust. It is the first only if what the carrier last granted is granted still.
+    await this.#fetchToken(this.#lastGrant.scope, this.#lastGrant.phone, signal);
+    return 'unknown_number';
   }
 
   async #fetchToken(scope: string, phone: Phone, signal: AbortSignal): Promise<string> {
@@ -63,16 +65,10 @@ export class CamaraClient {
     const form = new URLSearchParams({ grant_type: JWT_BEARER, assertion });
     const reply = await post(this.settings.tokenUrl, form, { signal });
     const token = reply.body.access_token;
-    if (reply.status === 200 && typeof token === 'string') {
-      this.#lastGrantAtMs = performance.now();
-      return token;
-    }
-    // One error covers both a subject that the carrier does not know and an assertion that it does
-    // not trust. It is read as the first only while other assertions of ours are being accepted.
-    const code = errorCode(reply, 'error');
-    const isTrusted = performance.now() - this.#lastGrantAtMs < GRANT_VOUCHES_MS;
-    if (code === '400 invalid_grant' && isTrusted) throw new LineNotServed('unknown_number');
-    throw new GatewayFault(`token ${code}`);
+    if (reply.status !== 200 || typeof token !== 'string')
+      throw new GatewayFault(`token ${errorCode(reply, 'error')}`);
+    this.#lastGrant = { scope, phone };
+    return token;
   }
 
   #signAssertion(scope: string, phone: Phone): Promise<string> {

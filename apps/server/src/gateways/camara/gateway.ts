@@ -3,7 +3,7 @@ import type { Phone } from '@wallet/contract';
 import type { Log } from '../../platform/log';
 import type { CarrierGateway, LineFact, NameClaim, NameMatch } from '../gateways';
 import type { CarrierSettings } from '../settings';
-import { CamaraClient, LineNotServed } from './client';
+import { CamaraClient } from './client';
 import { KYC_MATCH, NUMBER_RECYCLING, SIM_SWAP } from './operations';
 
 /** For a whole question, with all its tokens, carriers and spellings. A person is waiting. */
@@ -17,29 +17,28 @@ export function createCamaraGateway(
 ): CarrierGateway {
   const clients = carriers.map((settings) => new CamaraClient(settings));
 
-  function outcomeOf(err: unknown, { name }: CamaraClient) {
-    if (err instanceof LineNotServed) return err.outcome;
-    log.warn({ err, carrier: name }, 'carrier unavailable');
-    return 'unavailable';
+  async function readFailure(client: CamaraClient, failure: unknown, signal: AbortSignal) {
+    const carrier = client.name;
+    const outcome = await client.readFailure(failure, signal).catch((err: unknown) => {
+      log.warn({ err, carrier }, 'carrier unavailable');
+      return 'unavailable' as const;
+    });
+    return { outcome, carrier };
   }
 
   /** Numbers are ported, so all are asked. The holder's answer waits for none of the others. */
-  function askAll(ask: (client: CamaraClient) => Promise<boolean>): Promise<LineFact> {
-    const asked = clients.map(async (client): Promise<LineFact> => {
-      const outcome = await ask(client).then(
-        (isSo) => (isSo ? ('yes' as const) : ('no' as const)),
-        (error: unknown) => outcomeOf(error, client)
-      );
-      return { outcome, carrier: client.name };
+  function askAll(signal: AbortSignal, ask: (client: CamaraClient) => Promise<boolean>) {
+    const answers = clients.map(async (client): Promise<LineFact> => {
+      return { outcome: (await ask(client)) ? 'yes' : 'no', carrier: client.name };
     });
-    return new Promise((resolve) => {
-      for (const fact of asked) void fact.then((known) => isDefinite(known) && resolve(known));
-      void Promise.all(asked).then((facts) => resolve(withoutHolder(facts)));
+    return Promise.any(answers).catch(async ({ errors }: AggregateError) => {
+      const facts = clients.map((client, at) => readFailure(client, errors[at], signal));
+      return withoutHolder(await Promise.all(facts));
     });
   }
 
   const askSimChange = (phone: Phone, hours: number, signal: AbortSignal) =>
-    askAll(async (client) => {
+    askAll(signal, async (client) => {
       const check = await client.authorize(SIM_SWAP, phone, signal);
       return (await check({ maxAge: hours })).swapped;
     });
@@ -51,8 +50,8 @@ export function createCamaraGateway(
       const found = await askSimChange(claim.phone, 1, signal);
       const holder = clients.find(({ name }) => name === found.carrier);
       if (!holder) return unmatched(found);
-      return matchAt(holder, claim, signal).catch((error: unknown) =>
-        unmatched({ outcome: outcomeOf(error, holder), carrier: holder.name })
+      return matchAt(holder, claim, signal).catch(async (failure: unknown) =>
+        unmatched(await readFailure(holder, failure, signal))
       );
     },
 
@@ -60,15 +59,13 @@ export function createCamaraGateway(
 
     recycledSince(phone, date) {
       const signal = AbortSignal.timeout(timeoutMs);
-      return askAll(async (client) => {
+      return askAll(signal, async (client) => {
         const check = await client.authorize(NUMBER_RECYCLING, phone, signal);
         return (await check({ specifiedDate: date })).phoneNumberRecycled;
       });
     },
   };
 }
-
-const isDefinite = ({ outcome }: LineFact) => outcome === 'yes' || outcome === 'no';
 
 /** A carrier that did not answer may hold the line, so a number is unknown only if all say so. */
 function withoutHolder(facts: LineFact[]): LineFact {
