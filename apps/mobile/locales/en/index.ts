@@ -8,6 +8,7 @@ import { pay } from './pay';
 import { shared } from './shared';
 import { shop } from './shop';
 import { split } from './split';
+import { transfer } from './transfer';
 import { wallet } from './wallet';
 
 export const en = gatherTexts(shared, {
@@ -19,5 +20,6 @@ export const en = gatherTexts(shared, {
   pay,
   shop,
   split,
+  transfer,
   wallet,
 });
