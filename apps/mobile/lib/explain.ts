@@ -6,7 +6,7 @@ import { isRefusal, NoReply } from './refusal';
 
 function wordsFor(key: string, facts: RefusalFacts, fallback: string): string {
   const context = String(facts.endedBy ?? (facts.until ? 'until' : ''));
-  const words = i18n.t(key, { replace: facts, context, defaultValue: fallback });
+  const words = String(i18n.t(key, { replace: facts, context, defaultValue: fallback }));
   // A newer server may send a code without the fact that this version's text expects.
   return words.includes('{{') ? fallback : words;
 }

@@ -9,3 +9,5 @@ export function keepCaret(_input: TextInput | null): void {}
 export function listenToKeys(_onKey: (key: string) => void): () => void {
   return () => {};
 }
+
+export const pressedBySpace = (_onPress: () => void): object => ({});

@@ -25,3 +25,12 @@ export function listenToKeys(onKey: (key: string) => void): () => void {
   document.addEventListener('keydown', hear);
   return () => document.removeEventListener('keydown', hear);
 }
+
+/** Props that make Space press a tab, radio or checkbox. Only a button does so by itself. */
+export const pressedBySpace = (onPress: () => void) => ({
+  onKeyDown(event: KeyboardEvent) {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    onPress();
+  },
+});

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -35,6 +36,10 @@ function MoneyStep({ action, remedy }: MoneyConfirmProps) {
   const { t } = useTranslation();
   const online = useOnline();
   const refused = action.refusal && explain(action.refusal);
+  const resetPin = () => {
+    action.dismiss();
+    router.push('/verify/reset_pin');
+  };
   switch (action.phase) {
     case 'confirming':
     case 'moving':
@@ -43,8 +48,11 @@ function MoneyStep({ action, remedy }: MoneyConfirmProps) {
           label={t(action.phase === 'moving' ? 'money.moving' : 'money.enterPin')}
           onComplete={action.confirm}
           error={online ? refused : t('money.offline')}
-          disabled={!online}
-        />
+          disabled={!online}>
+          {refused && (
+            <Button compact variant="link" label={t('money.forgotPin')} onPress={resetPin} />
+          )}
+        </PinPad>
       );
     case 'checking':
       return <StatusView title={t('money.checking')} message={t('money.checkingHint')} />;

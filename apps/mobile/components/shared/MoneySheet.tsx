@@ -8,13 +8,17 @@ interface MoneySheetProps extends MoneyConfirmProps {
   title: string;
   /** A first step in the same sheet, such as the amount. While given, the sheet is open. */
   form?: ReactNode;
+  /** The form step's last button, when it is not "Cancel". */
+  closeLabel?: string;
   onClose?: () => void;
 }
 
 /** `MoneyConfirm` in a sheet, which opens on `action.review` and stays while money moves. */
-export function MoneySheet({ title, form, onClose, ...confirm }: MoneySheetProps) {
+export function MoneySheet({ title, form, closeLabel, onClose, ...confirm }: MoneySheetProps) {
   const { t } = useTranslation();
   const { active, busy, phase, dismiss } = confirm.action;
+  // Leaving takes nothing back once the request has gone, so it must not say "Cancel".
+  const leaveLabel = t(phase === 'confirming' ? 'common.cancel' : 'common.close');
   const close = () => {
     dismiss();
     onClose?.();
@@ -24,8 +28,7 @@ export function MoneySheet({ title, form, onClose, ...confirm }: MoneySheetProps
       open={active || Boolean(form)}
       title={title}
       busy={busy}
-      // Leaving takes nothing back once the request has gone, so it must not say "Cancel".
-      closeLabel={phase === 'idle' || phase === 'confirming' ? undefined : t('common.close')}
+      closeLabel={active ? leaveLabel : closeLabel}
       onBack={form && active ? dismiss : undefined}
       onClose={close}>
       {active ? <MoneyConfirm {...confirm} /> : form}

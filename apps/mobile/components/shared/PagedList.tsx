@@ -7,6 +7,8 @@ import type { PagedQuery } from '@/hooks/shared/use-paged-query';
 import { ErrorView, LoadingView, QueryView } from './QueryView';
 
 const TYPICAL_ROW_HEIGHT = 74;
+/** A row that arrives on top is shown to a reader at the top, and moves nobody further down. */
+const KEEP_PLACE = { data: true, autoscrollToTopThreshold: TYPICAL_ROW_HEIGHT / 2 };
 const GUTTERS = { padding: 16, paddingTop: 8 };
 
 interface PagedListProps<Item> {
@@ -57,6 +59,7 @@ export function PagedList<Item extends { id: string }>({
       renderItem={({ item, index }) => (
         <View className="pb-2">{renderItem(item, items[index - 1])}</View>
       )}
+      maintainVisibleContentPosition={KEEP_PLACE}
       recycleItems={false}
       estimatedItemSize={TYPICAL_ROW_HEIGHT}
       onEndReached={hasNextPage ? readMore : undefined}

@@ -1,8 +1,9 @@
 import { PIN_LENGTH } from '@wallet/contract';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ERASE_KEY, usePinEntry } from '@/hooks/shared/use-pin-entry';
+import { ERASE_KEY, usePinEntry, type PinEntry } from '@/hooks/shared/use-pin-entry';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -11,37 +12,39 @@ import { Touchable } from './Touchable';
 
 const KEYS = [...'1234567890', ERASE_KEY];
 
-interface PinPadProps {
+interface PinPadProps extends PinEntry {
   label: string;
-  /** Called on the last digit. The pad waits for it, shows what it throws, and clears. */
-  onComplete: (pin: string) => unknown;
   error?: string;
-  disabled?: boolean;
+  /** Shown above the keys. */
+  children?: ReactNode;
 }
 
-export function PinPad({ label, onComplete, error, disabled = false }: PinPadProps) {
+export function PinPad({ label, error, children, ...entry }: PinPadProps) {
   const { t } = useTranslation();
-  const { entered, failure, press } = usePinEntry(onComplete, disabled);
-  const resting = disabled || entered === PIN_LENGTH;
+  const { entered, failure, press } = usePinEntry(entry);
+  const resting = entry.disabled || entered === PIN_LENGTH;
   return (
-    <View className="gap-3">
-      <AppText variant="row" aria-live="polite" className="text-center">
-        {label}
-      </AppText>
-      <View
-        accessible
-        role="img"
-        aria-label={t('common.pinProgress', { entered, length: PIN_LENGTH })}
-        aria-live="polite"
-        className="flex-row justify-center gap-4 py-1">
-        {Array.from({ length: PIN_LENGTH }, (_, place) => (
-          <View
-            key={place}
-            className={`h-3.5 w-3.5 rounded-full ${place < entered ? 'bg-brand' : 'bg-edge'}`}
-          />
-        ))}
+    <View className="grow gap-3">
+      <View className="grow justify-center gap-3">
+        <AppText variant="row" aria-live="polite" className="text-center">
+          {label}
+        </AppText>
+        <View
+          accessible
+          role="img"
+          aria-label={t('common.pinProgress', { entered, length: PIN_LENGTH })}
+          aria-live="polite"
+          className="flex-row justify-center gap-4 py-1">
+          {Array.from({ length: PIN_LENGTH }, (_, place) => (
+            <View
+              key={place}
+              className={`h-3.5 w-3.5 rounded-full ${place < entered ? 'bg-brand' : 'bg-edge'}`}
+            />
+          ))}
+        </View>
+        <InlineError message={failure ?? error} className="text-center" />
+        {children}
       </View>
-      <InlineError message={failure ?? error} className="text-center" />
       <View
         role="group"
         aria-label={t('common.keypad')}

@@ -6,17 +6,22 @@ import { Card } from './Card';
 
 interface RowGroupProps {
   title?: string;
+  /** A link button beside the title. */
+  action?: ReactNode;
   children: ReactNode;
 }
 
 /** Rows that share one card, under a small heading. */
-export function RowGroup({ title, children }: RowGroupProps) {
+export function RowGroup({ title, action, children }: RowGroupProps) {
   return (
-    <View className="gap-2">
+    <View className={action ? '-mt-2' : 'gap-2'}>
       {title ? (
-        <AppText heading={2} weight="semibold" colour="muted" className="px-1">
-          {title}
-        </AppText>
+        <View className="flex-row items-center">
+          <AppText heading={2} weight="semibold" colour="muted" className="flex-1 px-1">
+            {title}
+          </AppText>
+          {action}
+        </View>
       ) : null}
       <Card padding="none" className="py-1">
         {children}

@@ -31,7 +31,7 @@ export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderP
         </AppText>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
       </View>
-      {actions && <View className="flex-row items-center gap-1">{actions}</View>}
+      {actions && <View className="max-w-[50%] flex-row items-center gap-1">{actions}</View>}
     </View>
   );
 }

@@ -1,4 +1,9 @@
-import { useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type keepPreviousData,
+  type QueryKey,
+} from '@tanstack/react-query';
 import type { List } from '@wallet/contract';
 
 const allItems = <Item>({ pages }: InfiniteData<List<Item>>) => pages.flatMap(({ items }) => items);
@@ -6,9 +11,11 @@ const allItems = <Item>({ pages }: InfiniteData<List<Item>>) => pages.flatMap(({
 /** Reads a list a page at a time. Its `data` is the items of all the pages so far. */
 export const usePagedQuery = <Item>(
   queryKey: QueryKey,
-  readPage: (cursor: string | undefined) => Promise<List<Item>>
+  readPage: (cursor: string | undefined) => Promise<List<Item>>,
+  options?: { enabled?: boolean; placeholderData?: typeof keepPreviousData }
 ) =>
   useInfiniteQuery({
+    ...options,
     queryKey,
     queryFn: ({ pageParam }) => readPage(pageParam),
     initialPageParam: undefined as string | undefined,

@@ -10,8 +10,16 @@ import { useCaptureGuard } from './use-capture-guard';
 
 export const ERASE_KEY = 'Backspace';
 
+export interface PinEntry {
+  /** Called on the last digit. The pad waits for it, shows what it throws, and clears. */
+  onComplete: (pin: string) => unknown;
+  /** Called with the digits so far, for showing a new PIN's rules as they are met. */
+  onEdit?: (digits: string) => void;
+  disabled?: boolean;
+}
+
 /** Collects a PIN from the keypad or a keyboard. The digits stay out of React's state. */
-export function usePinEntry(onComplete: (pin: string) => unknown, disabled: boolean) {
+export function usePinEntry({ onComplete, onEdit, disabled }: PinEntry) {
   const digits = useRef('');
   const [entered, setEntered] = useState(0);
   const [failure, setFailure] = useState<string>();
@@ -19,6 +27,7 @@ export function usePinEntry(onComplete: (pin: string) => unknown, disabled: bool
   function hold(pin: string) {
     digits.current = pin;
     setEntered(pin.length);
+    onEdit?.(pin);
   }
 
   async function press(key: string) {

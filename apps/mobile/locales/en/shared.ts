@@ -47,6 +47,7 @@ export const shared: typeof korean = {
   },
   money: {
     enterPin: 'Enter your 6-digit PIN',
+    forgotPin: 'Forgot your PIN?',
     moving: 'One moment…',
     offline: 'You need a connection to go on.',
     checking: 'Checking what happened',

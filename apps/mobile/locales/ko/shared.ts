@@ -49,6 +49,7 @@ export const shared = {
   },
   money: {
     enterPin: 'PIN 6자리를 입력해 주세요',
+    forgotPin: 'PIN을 잊으셨나요?',
     moving: '처리하고 있어요',
     offline: '연결이 끊겨 지금은 진행할 수 없어요.',
     checking: '결과를 확인하고 있어요',

@@ -8,11 +8,13 @@ import { StatusView } from '@/components/shared/StatusView';
 import { SupportButton } from '@/components/shared/SupportButton';
 import { useMe } from '@/hooks/session/use-me';
 
+const LIFTED_FIRST = ['pin', 'owner'] as const;
+
 /** Says that the wallet is locked, and offers all that a locked member can still do. */
 export function LockedNotice() {
   const { t } = useTranslation();
   const reasons = useMe().data?.lockReasons ?? [];
-  const reason = reasons.find((lock) => lock !== 'operator') ?? 'operator';
+  const reason = LIFTED_FIRST.find((lock) => reasons.includes(lock)) ?? 'operator';
   return (
     <Card className="gap-2">
       <StatusView
@@ -22,7 +24,10 @@ export function LockedNotice() {
         message={t(`locked.because.${reason}`)}
       />
       {reason !== 'operator' && (
-        <Button label={t('locked.unlock')} onPress={() => router.push('/unlock')} />
+        <Button
+          label={t('locked.unlock')}
+          onPress={() => router.push(`/verify/${reason === 'pin' ? 'reset_pin' : 'unlock'}`)}
+        />
       )}
       <View className="flex-row flex-wrap gap-2">
         <Button
