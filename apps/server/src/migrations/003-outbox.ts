@@ -5,7 +5,6 @@ create table texts (
   state text not null,
   part_ids json not null,
   deadline timestamptz,
-  watcher json,
   on_change json,
   created_at timestamptz not null
 );

@@ -69,9 +69,8 @@ function afterReceipt(progress: Progress, partId: string, { delivered }: TextRec
   return { state: partIds.length > 0 ? 'sent' : 'delivered', partIds };
 }
 
-function save(step: Step, { id, state, watcher, onChange }: TextRow, progress: Progress): void {
+function save(step: Step, { id, state, onChange }: TextRow, progress: Progress): void {
   step.update('texts', { id }, progress);
-  if (progress.state === state) return;
-  if (watcher) step.tell(watcher.memberId, watcher.topic, watcher.id);
-  if (onChange) step.schedule(onChange.job, { subjectId: onChange.subjectId });
+  if (onChange && progress.state !== state)
+    step.schedule(onChange.job, { subjectId: onChange.subjectId });
 }

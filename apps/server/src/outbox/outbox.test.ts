@@ -3,6 +3,7 @@ import { freshPhone, useWorld } from '@wallet/testkit';
 import { afterEach, describe, expect, test } from 'vitest';
 
 import { newId } from '../platform/ids';
+import { defineJob } from '../platform/jobs/job';
 import { queueMail, queueText, withdrawText } from '.';
 import { recordReceipt, recordSending, textsKey } from './delivery';
 
@@ -32,16 +33,16 @@ describe('a text', () => {
     }
   );
 
-  test('that cannot be delivered reads failed, and its watcher is told', async () => {
-    const tell = { memberId: newId(), topic: 'thread', id: newId() };
-    const told = [];
-    world.services.live.subscribe(tell.memberId, (event) => told.push(event));
+  test('that cannot be delivered reads failed, and its feature hears of it', async () => {
+    const onChange = { job: defineJob('watch_text'), subjectId: newId() };
+    const heard = [];
+    world.services.jobs.handle(onChange.job, { run: async (payload) => heard.push(payload) });
     await world.sandbox.setModes({ texts: 'undeliverable' });
 
-    const { id, to } = await text({ body: LONG, tell });
+    const { id, to } = await text({ body: LONG, onChange });
     expect(await stateOf(id)).toBe('failed');
     expect(await world.sandbox.texts(to)).toEqual([]);
-    expect(told).toContainEqual({ topic: 'thread', id: tell.id });
+    expect(heard).toContainEqual({ subjectId: onChange.subjectId });
   });
 
   test('reads failed early in an outage, and still goes out once when it ends', async () => {

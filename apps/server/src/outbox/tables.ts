@@ -1,4 +1,4 @@
-import type { LiveEvent, Phone } from '@wallet/contract';
+import type { Phone } from '@wallet/contract';
 
 import type { TextReceipt } from '../gateways';
 import type { Job } from '../platform/jobs/job';
@@ -6,14 +6,7 @@ import type { Job } from '../platform/jobs/job';
 /** `sent` is with the gateway. One that `failed` in an outage may yet be sent when it ends. */
 export type TextState = 'queued' | 'sent' | 'delivered' | 'failed';
 
-/** The live event that tells a member when a text's state changes. */
-export interface TextWatcher {
-  memberId: string;
-  topic: LiveEvent['topic'];
-  id?: string;
-}
-
-/** The job that runs when a text's state changes, for a feature that stores what it shows of it. */
+/** The job that runs when a text's state changes, so that a feature can tell whoever waits. */
 export interface TextFollowUp {
   job: Job<{ subjectId: string }>;
   subjectId: string;
@@ -27,7 +20,6 @@ export interface TextRow {
   /** The gateway's ids of the parts that still await a receipt. */
   partIds: string[];
   deadline: Date | null;
-  watcher: TextWatcher | null;
   onChange: TextFollowUp | null;
   createdAt: Date;
 }

@@ -11,7 +11,7 @@ import {
   recordSending,
   textsKey,
 } from './delivery';
-import type { TextFollowUp, TextRow, TextWatcher } from './tables';
+import type { TextFollowUp, TextRow } from './tables';
 
 /** About half an hour of growing delays. */
 const MAX_ATTEMPTS = 11;
@@ -27,7 +27,6 @@ export interface OutgoingText {
   body: TextBody;
   /** From then on it is not sent. */
   deadline?: Date;
-  tell?: TextWatcher;
   onChange?: TextFollowUp;
 }
 
@@ -35,7 +34,7 @@ const sendText = defineJob<{ textId: string; body: TextBody }>('send_text');
 
 /** Sends a text after the commit. Returns the id of its row in `texts`. */
 export function queueText(changes: Changes, text: OutgoingText): string {
-  const { to, body, deadline, tell, onChange } = text;
+  const { to, body, deadline, onChange } = text;
   const textId = newId();
   changes.insert('texts', {
     id: textId,
@@ -43,7 +42,6 @@ export function queueText(changes: Changes, text: OutgoingText): string {
     state: 'queued',
     partIds: [],
     deadline: deadline ?? null,
-    watcher: tell ?? null,
     onChange: onChange ?? null,
     createdAt: changes.now,
   });
