@@ -15,8 +15,11 @@ export function mountClock({ http, wallet, now }: Context, receipts: Receipts): 
 
   http.post('/clock/advance', async ({ body }) => {
     const { seconds } = advanceSchema.validateSync(body);
-    await (await wallet).advanceClock(seconds);
+    const link = await wallet;
+    await (seconds > 0 ? link.advanceClock(seconds) : link.runDueJobs());
+    // The receipts of the texts just sent bring jobs of their own.
     await receipts.settle();
+    await link.runDueJobs();
     return { now: await now() };
   });
 }

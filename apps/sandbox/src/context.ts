@@ -17,9 +17,10 @@ export interface Till extends Omit<Merchant, 'id'> {
 export interface WalletLink {
   url: string;
   officeUrl: string;
-  operator?: { name: string; password: string };
+  operator: { name: string; password: string };
   listTills(): Promise<Till[]>;
   now(): Date;
+  runDueJobs(): Promise<unknown>;
   advanceClock(seconds: number): Promise<unknown>;
   /** Has `deliverCallback` called from then on by the wallet's clock, until it succeeds. */
   scheduleCallback(callback: Callback, dueAt: Date): Promise<void>;

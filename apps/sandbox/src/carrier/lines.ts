@@ -1,3 +1,5 @@
+import { randomInt } from 'node:crypto';
+
 import {
   choiceField,
   dateField,
@@ -17,6 +19,7 @@ export const CARRIERS = ['alpha', 'beta'] as const;
 export type CarrierName = (typeof CARRIERS)[number];
 
 const MAX_NAME_CHARACTERS = 200;
+const FREE_NUMBER_TRIES = 20;
 
 export interface Line {
   phone: Phone;
@@ -62,6 +65,14 @@ const SET_LINE = /* sql */ `
 
 export async function findLine({ store }: Context, phone: string): Promise<Line | undefined> {
   return (await store.rows<Line>('select * from sandbox.lines where phone = $1', phone))[0];
+}
+
+/** A number in the 010-0000 block that no line has yet, if a few tries find one. */
+export async function findFreeNumber(context: Context): Promise<string | undefined> {
+  for (let tries = 0; tries < FREE_NUMBER_TRIES; tries++) {
+    const phone = `+82100000${randomInt(1000, 10_000)}`;
+    if (!(await findLine(context, phone))) return phone;
+  }
 }
 
 export async function setLine({ store, now }: Context, change: unknown): Promise<Line> {

@@ -1,5 +1,3 @@
-import { randomInt } from 'node:crypto';
-
 import { html } from 'hono/html';
 
 import { CARRIERS } from '../carrier/lines';
@@ -58,10 +56,10 @@ export async function drawPage(context: Context): Promise<Markup> {
         ${header(wallet)}
         <main class="frame">
           <div class="stack">
-            ${lines(context)}${till(await wallet.listTills())}${clock(context)}${modes(context)}
+            ${lines(context)}${till(await wallet.listTills())}${modes(context)}
           </div>
           <div class="stack">
-            ${texts(context)}${mail(context)}${topUps(context)}${points(context)}${office(wallet)}
+            ${texts(context)}${clock(context)}${mail(context)}${topUps(context)}${points(context)}${office(wallet)}
           </div>
         </main>
       </body>
@@ -102,7 +100,7 @@ const lines = (context: Context) =>
         <div class="fields">
           ${field('Name', 'name', { example: '김철수 or JOHN DOE' })}
           ${field('Birth date', 'birthDate', { example: 'YYYY-MM-DD' })}
-          ${field('Mobile number', 'phone', { value: `010-0000-${randomInt(1000, 9000)}` })}
+          ${field('Mobile number', 'phone', { example: 'Empty for a new one' })}
           ${select(
             'Carrier',
             'carrier',
@@ -186,6 +184,7 @@ const office = ({ officeUrl, operator }: WalletLink) =>
   section(
     'Back office',
     'Where support operators find members, lift locks and work through cases.',
-    html`${operator && html`<p>Operator <b class="copy">${operator.name}</b><br />Password <b class="copy">${operator.password}</b></p>`}
+    html`<p>Operator <b class="copy">${operator.name}</b></p>
+      <p>Password <b class="copy">${operator.password}</b></p>
       <a class="button" href="${officeUrl}" target="_blank" rel="noopener">Open the back office</a>`
   );

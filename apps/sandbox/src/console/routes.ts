@@ -1,7 +1,7 @@
 import { formatPhone, parseBirthDate, seoulDate } from '@wallet/contract';
 import type { FastifyReply } from 'fastify';
 
-import { changeSim, setLine } from '../carrier/lines';
+import { changeSim, findFreeNumber, setLine } from '../carrier/lines';
 import { secondsField } from '../clock';
 import type { Context } from '../context';
 import { toRejection } from '../http';
@@ -23,6 +23,7 @@ const ACTIONS: Record<string, Action> = {
     const today = seoulDate(await context.now());
     const { name, birthDate, phone } = await setLine(context, {
       ...form,
+      phone: form.phone?.trim() || (await findFreeNumber(context)),
       birthDate: readTyped(form, 'birthDate', (typed) => parseBirthDate(typed, today)),
       newHolder: Boolean(form.newHolder),
       checkable: !form.uncheckable,

@@ -8,7 +8,7 @@ export const STYLE = /* css */ `
 }
 * { box-sizing: border-box; margin: 0; min-width: 0; }
 body {
-  background: var(--canvas); color: var(--ink); overflow-wrap: anywhere;
+  background: var(--canvas); color: var(--ink); overflow-wrap: anywhere; word-break: keep-all;
   font: 1rem/1.5 Pretendard, system-ui, sans-serif; font-variant-numeric: tabular-nums;
 }
 ol, ul, fieldset, legend { padding: 0; border: 0; list-style: none; }
