@@ -45,8 +45,21 @@ function isSecure({ hostname, searchParams }: URL): boolean {
 
 export const splitList = (text: string): string[] => text.split(',').map((item) => item.trim());
 
+export function succeeds(attempt: () => unknown): boolean {
+  try {
+    attempt();
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 export function refuseToStart(faults: string[]): never {
   throw new StartError([...new Set(faults)].join('\n'));
+}
+
+export function refuseAny(subject: string, faults: string[]): void {
+  if (faults.length > 0) refuseToStart(faults.map((fault) => `${subject} ${fault}.`));
 }
 
 /** The settings, or one error that names every fault. An empty variable counts as unset. */

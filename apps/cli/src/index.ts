@@ -1,1 +1,2 @@
+export { startTogether, type Own } from './parts';
 export { startStandIn, type StandIn, type StandInOptions } from './stand-in';

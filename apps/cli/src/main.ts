@@ -2,14 +2,14 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { countPinsByKey, migrate, StartError, type Driver } from '@wallet/server';
+import { addOperator, migrate, removeOperator, StartError, type Driver } from '@wallet/server';
 import { program } from 'commander';
 import { object, string } from 'yup';
 
 import manifest from '../../../package.json' with { type: 'json' };
 import { placeOf, withDatabase } from './database';
 import { readEnvironment, secureDatabaseUrl } from './environment';
-import { newKey } from './keys';
+import { newKey, rekey } from './keys';
 import { startLocal, type LocalOptions } from './local';
 import { startProduction } from './production';
 import { serveUntilStopped } from './shutdown';
@@ -28,6 +28,9 @@ function onDatabase<Result>(task: (driver: Driver) => Promise<Result>): Promise<
   const schema = object({ DATABASE_URL: secureDatabaseUrl(), DATA_DIR: string() });
   return withDatabase(placeOf(readEnvironment(schema, process.env)), task);
 }
+
+const onMigratedDatabase = <Result>(task: (driver: Driver) => Promise<Result>) =>
+  onDatabase((driver) => migrate(driver).then(() => task(driver)));
 
 program
   .name(manifest.name)
@@ -66,16 +69,33 @@ program
   });
 
 program
+  .command('add-operator <name>')
+  .description('add a back-office login, or give one a new password')
+  .action(async (name: string) => {
+    const password = await onMigratedDatabase((driver) => addOperator(driver, name));
+    console.log(`Operator: ${name}\nPassword: ${password}`);
+  });
+
+program
+  .command('remove-operator <name>')
+  .description('end a back-office login')
+  .action(async (name: string) => {
+    await onMigratedDatabase((driver) => removeOperator(driver, name));
+    console.log(`${name} can no longer log in.`);
+  });
+
+program
   .command('new-key')
   .description('print a new key for WALLET_KEYS')
   .action(() => console.log(newKey()));
 
 program
-  .command('key-usage')
-  .description('count the PINs that each key still guards')
+  .command('rekey')
+  .description('move stored secrets to the first of WALLET_KEYS, and count those under each key')
   .action(async () => {
-    const counts = [...(await onDatabase(countPinsByKey))];
-    console.log(['key\tPINs', ...counts.map((count) => count.join('\t'))].join('\n'));
+    const counts = await onMigratedDatabase((driver) => rekey(driver, process.env));
+    for (const { version, secrets } of counts)
+      console.log(`Secrets under key ${version}: ${secrets}`);
   });
 
 await program.parseAsync().catch((error: unknown) => {

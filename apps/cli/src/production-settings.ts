@@ -14,22 +14,14 @@ import {
   requiredText,
   secureDatabaseUrl,
   splitList,
+  succeeds,
   type Environment,
 } from './environment';
-import { KEYS_FORM, parseKeys } from './keys';
+import { parseKeys, walletKeys } from './keys';
 
 /** Many phones share a carrier's address, and a chain's tills share the chain's. */
 const REQUESTS_PER_ADDRESS = 20_000;
 const REQUESTS_PER_SESSION = 100;
-
-function succeeds(attempt: () => unknown): boolean {
-  try {
-    attempt();
-    return true;
-  } catch {
-    return false;
-  }
-}
 
 const readTls = (certFile: string, keyFile = '') => ({
   cert: fs.readFileSync(certFile, 'utf8'),
@@ -39,11 +31,7 @@ const readTls = (certFile: string, keyFile = '') => ({
 const schemaFor = ({ TLS_KEY_FILE, TRUSTED_PROXIES }: Environment) =>
   object({
     DATABASE_URL: secureDatabaseUrl().required('is missing'),
-    WALLET_KEYS: requiredText().test(
-      'keys',
-      `must be ${KEYS_FORM}`,
-      (text) => !text || succeeds(() => parseKeys(text))
-    ),
+    WALLET_KEYS: walletKeys(),
     TLS_CERT_FILE: string()
       .test(
         'encrypted',

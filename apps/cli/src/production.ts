@@ -10,7 +10,7 @@ import {
 } from '@wallet/server';
 
 import { withDatabase } from './database';
-import { refuseToStart, type Environment } from './environment';
+import { refuseAny, type Environment } from './environment';
 import { startTogether } from './parts';
 import { readProductionSettings } from './production-settings';
 
@@ -46,8 +46,4 @@ export async function startProduction(environment: Environment, webRoot?: string
 async function findDatabaseFaults(driver: Driver): Promise<string[]> {
   const { rows } = await driver.query<{ fault: string }>(DATABASE_FAULTS);
   return rows.map(({ fault }) => fault);
-}
-
-function refuseAny(subject: string, faults: string[]): void {
-  if (faults.length > 0) refuseToStart(faults.map((fault) => `${subject} ${fault}.`));
 }

@@ -1,6 +1,6 @@
 export { addCouponProduct } from './coupons';
 export * from './gateways';
-export { countPinsByKey, findKeyFaults, holdsRealMoney } from './key-checks';
+export * from './key-rotation';
 export { migrate } from './migrations';
 export { addOperator, removeOperator } from './office';
 export { addMerchant, issueTillKey } from './payments';

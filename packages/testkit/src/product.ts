@@ -1,22 +1,34 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import fs from 'node:fs/promises';
+import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { fileURLToPath } from 'node:url';
 
 import { API_PREFIX, routes } from '@wallet/contract';
 
+import { bundle } from '../../../scripts/bundle';
 import { freePort } from './postgres';
 import { createRouteClient } from './route-client';
 import { createSandboxClient } from './sandbox-client';
 
-const MAIN = fileURLToPath(new URL('../../../apps/cli/src/main.ts', import.meta.url));
+const ROOT = path.join(import.meta.dirname, '../../..');
+const COMMAND = path.join(ROOT, 'dist/under-test/cli.js');
 const HEALTH_POLL_MS = 100;
 
 type Environment = Record<string, string>;
 
-/** Runs the package's command in a process of its own, with no settings but these. */
-export function runCommand(args: string[], environment: Environment = {}) {
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN, ...args], { env: environment });
+let bundled: Promise<void> | undefined;
+
+/** Other test processes may be starting the same file, so it is replaced in one step. */
+async function bundleCommand(): Promise<void> {
+  const draft = `${COMMAND}.${process.pid}`;
+  await bundle(path.join(ROOT, 'apps/cli/src/main.ts'), draft);
+  await fs.rename(draft, COMMAND);
+}
+
+async function launch(args: string[], environment: Environment) {
+  await (bundled ??= bundleCommand());
+  const child = spawn(process.execPath, [COMMAND, ...args], { env: environment });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
     stream.setEncoding('utf8').on('data', (text: string) => (output += text));
@@ -27,8 +39,12 @@ export function runCommand(args: string[], environment: Environment = {}) {
     process.off('exit', kill);
     return { status: child.exitCode, output };
   });
-  return Object.assign(ended, { child });
+  return { child, ended };
 }
+
+/** Runs the package's command in a process of its own, with no settings but these. */
+export const runCommand = async (args: string[], environment: Environment = {}) =>
+  (await launch(args, environment)).ended;
 
 /** The wallet and its sandbox as a process that can be killed, and started again on its ports. */
 export async function startProduct(settings: Environment) {
@@ -39,24 +55,26 @@ export async function startProduct(settings: Environment) {
     ...settings,
   };
   const url = `http://127.0.0.1:${environment.PORT}`;
-  let running: ReturnType<typeof runCommand>;
+  let running: Awaited<ReturnType<typeof launch>>;
 
   async function start() {
-    running = runCommand([], environment);
+    running = await launch([], environment);
     while (!(await isHealthy(url))) {
-      const ended = await Promise.race([running, sleep(HEALTH_POLL_MS)]);
+      const ended = await Promise.race([running.ended, sleep(HEALTH_POLL_MS)]);
       if (ended) throw new Error(`The server did not start: ${ended.output}`);
     }
   }
 
   function stop(signal: NodeJS.Signals = 'SIGTERM') {
     running.child.kill(signal);
-    return running;
+    return running.ended;
   }
 
   await start();
   const sandbox = createSandboxClient(`http://127.0.0.1:${environment.SANDBOX_PORT}`);
-  return { ...createRouteClient(url), sandbox, url, environment, start, stop };
+  const settle = () => sandbox.advance(0);
+  const close = async () => void (await stop('SIGKILL'));
+  return { ...createRouteClient(url), sandbox, settle, url, environment, start, stop, close };
 }
 
 export type Product = Awaited<ReturnType<typeof startProduct>>;
