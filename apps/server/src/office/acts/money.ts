@@ -12,12 +12,12 @@ export const payOutAndClose = defineAct({
   name: 'pay_out_and_close',
   title: 'Record a payout and close',
   explanation:
-    "Lock the wallet first, so that its balance stays still. Pay that balance to an account in the member's own name, then record it here with the bank's reference in the reason. This cannot be undone.",
+    "This empties the wallet and closes it for good. It sends no money: once it is recorded, have the bank pay the amount to an account in the member's own name.",
   subject: aboutMember,
   appliesTo: isOpen,
   fields: {
     amount: {
-      label: 'Amount paid out',
+      label: 'Amount to pay out',
       hint: 'In won. It must be the whole balance, which may be 0.',
       schema: typedNumberField<Won>(0, MAX_BALANCE),
     },
