@@ -42,7 +42,11 @@ export interface ActNeeds {
   sets: readonly Question[];
   /** Whether it runs on a new line, named beside `formerPhone`. The wallet then moves to that line. */
   newLine?: 'required' | 'optional';
+  /** Whether outgoing money then waits a day, if the SIM or the line is new. */
+  pausesOnNewSim?: boolean;
 }
+
+const RESET = { newLine: 'optional', pausesOnNewSim: true } as const;
 
 /**
  * What each act needs. Whoever holds a member's phone may have `line` and `session`, so those two
@@ -51,9 +55,9 @@ export interface ActNeeds {
 export const PROOF_TABLE: Record<Purpose, ActNeeds> = {
   // Under 14, a guardian also proves a line of their own.
   join: { proofs: ['line'], sets: ['newPassword', 'newPin', 'email'] },
-  reset_password: { proofs: ['line', 'pin'], sets: ['newPassword'], newLine: 'optional' },
-  reset_pin: { proofs: ['line', 'password'], sets: ['newPin'], newLine: 'optional' },
-  reset_both: { proofs: ['line', 'permit'], sets: ['newPassword', 'newPin'], newLine: 'optional' },
+  reset_password: { proofs: ['line', 'pin'], sets: ['newPassword'], ...RESET },
+  reset_pin: { proofs: ['line', 'password'], sets: ['newPin'], ...RESET },
+  reset_both: { proofs: ['line', 'permit'], sets: ['newPassword', 'newPin'], ...RESET },
   lock: { proofs: ['line'], sets: [] },
   unlock: { proofs: ['line', 'password', 'pin'], sets: [] },
   change_number: { proofs: ['line', 'password', 'pin'], sets: [], newLine: 'required' },

@@ -11,11 +11,15 @@ import {
   type Step,
 } from '../ledger';
 import { newId } from '../platform/ids';
+import { defineJob } from '../platform/jobs/job';
 import type { Services } from '../services';
 import type { LineCheckRow } from './tables';
 
 const LINE_CHECK_LIFE_MS = 30 * DAY_MS;
 const RECENT_SIM_CHANGE_HOURS = 72;
+
+/** Membership tells the member. */
+export const announceNumberLoss = defineJob<{ memberId: string }>('announce-number-loss');
 
 type Asked = Pick<LineCheckRow, 'memberId' | 'phone' | 'purpose' | 'question'> &
   Partial<Pick<LineCheckRow, 'consentVersion'>>;
@@ -71,6 +75,7 @@ export async function checkRecycling(
       if (recycled.outcome === 'yes') {
         changeMember(kept, member, { phone: null });
         kept.tell(memberId, 'me');
+        kept.schedule(announceNumberLoss, { memberId });
       }
       return recycled.outcome;
     },

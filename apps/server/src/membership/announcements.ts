@@ -1,6 +1,7 @@
 import { HOUR_MS, PERMIT_WAIT_MS, type Language, type Phone } from '@wallet/contract';
 
-import { announcePinLock, memberKey, type Changes } from '../ledger';
+import { announceNumberLoss } from '../identity';
+import { announcePinLock, memberKey, type Changes, type Step } from '../ledger';
 import { queueMail, queueText } from '../outbox';
 import { newId } from '../platform/ids';
 import type { Services } from '../services';
@@ -90,23 +91,27 @@ export function noteSecurityChange(
   changes.tell(membership.memberId, 'me');
 }
 
+/** The ledger and identity know no e-mail address, so they leave their news as jobs. */
 export function mountAnnouncements({ jobs, runner }: Services): void {
-  jobs.handle(announcePinLock, {
-    run: ({ memberId }) =>
+  const announcing = (kind: SecurityEventKind) => ({
+    run: ({ memberId }: { memberId: string }) =>
       runner.run({
         keys: [memberKey(memberId)],
-        async decide(step) {
-          const latest = await step.db
-            .selectFrom('securityEvents')
-            .select('kind')
-            .where('memberId', '=', memberId)
-            .orderBy('id', 'desc')
-            .limit(1)
-            .executeTakeFirst();
-          // A lift comes between any two PIN locks, so this is the same job run again.
-          if (latest?.kind === 'pin_locked') return;
-          announce(step, await loadMembership(step, memberId), 'pin_locked');
-        },
+        decide: (step) => announceOnce(step, memberId, kind),
       }),
   });
+  jobs.handle(announcePinLock, announcing('pin_locked'));
+  jobs.handle(announceNumberLoss, announcing('number_released'));
+}
+
+async function announceOnce(step: Step, memberId: string, kind: SecurityEventKind): Promise<void> {
+  const latest = await step.db
+    .selectFrom('securityEvents')
+    .select('kind')
+    .where('memberId', '=', memberId)
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  // Neither can happen again until another event has undone it, so this is the same job run twice.
+  if (latest?.kind !== kind) announce(step, await loadMembership(step, memberId), kind);
 }

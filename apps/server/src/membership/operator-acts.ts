@@ -47,6 +47,7 @@ export const releaseNumber = operatorAct((step, membership) => {
   const { member } = membership;
   if (!member.phone) return;
   step.hold(numberKey(member.phone));
+  // First, so that no text goes to a number that is now somebody else's.
   changeMember(step, member, { phone: null });
   noteSecurityChange(step, membership, 'number_released');
 });

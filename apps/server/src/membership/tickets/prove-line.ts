@@ -1,4 +1,4 @@
-import { ageOn, OWN_CONSENT_AGE, seoulDate, type Purpose } from '@wallet/contract';
+import { ageOn, OWN_CONSENT_AGE, PROOF_TABLE, seoulDate } from '@wallet/contract';
 
 import type { LineFact } from '../../gateways';
 import { checkRecycling, checkSimChange, codeExpiresAt } from '../../identity';
@@ -10,8 +10,6 @@ import type { TicketRow } from '../tables';
 import { known, type Taking } from './ticket';
 import { isAwaitedCode, spendCode } from './ticket-codes';
 import { identifyMember, isRecordedName } from './whose-wallet';
-
-const RESETS: Purpose[] = ['reset_password', 'reset_pin', 'reset_both'];
 
 /**
  * Takes the code that completes the own-name check. Only members' numbers raise the question of
@@ -47,9 +45,10 @@ export async function proveLine(
 
 function askCarrier(services: Services, ticket: TicketRow) {
   const { phone, purpose } = known(ticket.line);
+  const { pausesOnNewSim } = PROOF_TABLE[ticket.purpose];
   return Promise.all([
     checkRecycling(services, phone, purpose),
-    RESETS.includes(ticket.purpose) ? checkSimChange(services, phone, purpose) : undefined,
+    pausesOnNewSim ? checkSimChange(services, phone, purpose) : undefined,
   ]);
 }
 
