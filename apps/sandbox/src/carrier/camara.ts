@@ -18,8 +18,8 @@ import { TokenIssuer } from './tokens';
 
 const SIM_AGE_HOURS = { min: 1, usual: 240, max: 2400 };
 
-const identified = shape({ phoneNumber: stringField() });
-const matchSchema = shape({ name: stringField(), birthdate: dateField() });
+const identified = shape({ phoneNumber: stringField().optional() });
+const matchSchema = shape({ name: stringField().optional(), birthdate: dateField() });
 const simSwapSchema = shape({ maxAge: integerField() });
 const recyclingSchema = shape({ specifiedDate: dateField().required() });
 

@@ -11,7 +11,10 @@ const PURPOSE = 'dpv:FraudPreventionAndDetection';
 /** The most that an assertion may last, and what a token does. */
 const LIFE_SECONDS = 300;
 
-const formSchema = shape({ grant_type: stringField(), assertion: stringField().required() });
+const formSchema = shape({
+  grant_type: stringField().optional(),
+  assertion: stringField().required(),
+});
 
 interface Grant {
   phone: string;
