@@ -23,10 +23,6 @@ const sourcesOf = (db: Step['db'], memberId: string) =>
 
 async function link(step: Step, source: Omit<FundingSourceRow, 'id' | 'addedAt'>) {
   const linked = await sourcesOf(step.db, source.memberId);
-  const repeated = linked.find(
-    ({ providerRef, label }) => providerRef === source.providerRef && label === source.label
-  );
-  if (repeated) return toFundingSource(repeated);
   if (linked.length >= MAX_FUNDING_SOURCES) {
     refuse('too_many_sources', { max: MAX_FUNDING_SOURCES });
   }

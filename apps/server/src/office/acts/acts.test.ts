@@ -18,7 +18,7 @@ const world = useWorld();
 let operator, member;
 beforeEach(async () => {
   await world.sandbox.resetModes();
-  [operator, member] = await Promise.all([logInOperator(world), join(world)]);
+  [operator, member] = await Promise.all([logInOperator(world), join(world, { language: 'en' })]);
 });
 
 const trail = () =>

@@ -8,6 +8,8 @@ import { money } from '../html/parts';
 import { defineAct, typedNumberField } from './act';
 import { aboutMember, isOpen } from './members';
 
+const PAYOUT_LABELS = { ko: '잔액 환급', en: 'Payout' };
+
 export const payOutAndClose = defineAct({
   name: 'pay_out_and_close',
   title: 'Record a payout and close',
@@ -27,7 +29,8 @@ export const payOutAndClose = defineAct({
     const { balance } = member.wallet;
     if (amount < balance) refuseField('amount', 'amount_below_min', { min: balance });
     if (amount > 0) {
-      const line = { memberId, type: 'transfer_out', amount, label: 'Payout' } as const;
+      const label = PAYOUT_LABELS[member.language];
+      const line = { memberId, type: 'transfer_out', amount, label } as const;
       payOut(step, member, { amount, causeId: recordTransaction(step, line).id });
     }
     await closeAsOperator(step, member);
