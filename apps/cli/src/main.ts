@@ -46,7 +46,7 @@ ${path.join(import.meta.dirname, '../docs/running.md')}`
   );
 
 program
-  .command('start', { isDefault: true })
+  .command('start')
   .description('serve the app, API, back office and sandbox, with play money (the default)')
   .action(() => serveLocally({ webRoot }));
 
@@ -98,7 +98,9 @@ program
       console.log(`Secrets under key ${version}: ${secrets}`);
   });
 
-await program.parseAsync().catch((error: unknown) => {
+// Commander's own default command would take a mistyped command for its argument.
+const [command = 'start', ...rest] = process.argv.slice(2);
+await program.parseAsync([command, ...rest], { from: 'user' }).catch((error: unknown) => {
   console.error(error instanceof StartError ? error.message : error);
   process.exit(1);
 });
