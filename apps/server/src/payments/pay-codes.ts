@@ -20,6 +20,7 @@ import type { Api } from '../platform/http/api';
 import { derivedId } from '../platform/ids';
 import { randomDigits } from '../platform/random-digits';
 import { refuse } from '../platform/refusal';
+import { sealFields, unsealFields } from '../platform/sealed-fields';
 import type { Services } from '../services';
 import { findActiveMerchant } from './merchants';
 import { priceBasket } from './pricing';
@@ -68,11 +69,11 @@ export function mountPayCodes(api: Api, { act, runner, find, clock, keyring }: S
   api.handle(routes.issuePayToken, async (call) => {
     const code = randomDigits(PAY_CODE_DIGITS);
     // The answer is stored for a repeat of the request, so the code passes through it sealed.
-    const sealed = await keyring.seal(code);
-    const { sealedCode, ...token } = await act(call, {
-      decide: (step, member) => ({ ...issue(step, member, idOfCode(code)), sealedCode: sealed }),
+    const sealed = await sealFields(keyring, { code });
+    const token = await act(call, {
+      decide: (step, member) => ({ ...issue(step, member, idOfCode(code)), ...sealed }),
     });
-    return { ...token, code: await keyring.unseal(sealedCode) };
+    return unsealFields(keyring, token);
   });
 
   api.handle(routes.readPayToken, async ({ caller: { memberId }, params: { id } }) => {

@@ -1,4 +1,11 @@
-import { after, HOUR_MS, type BodyOf, type routes, type Transaction } from '@wallet/contract';
+import {
+  after,
+  formatWon,
+  HOUR_MS,
+  type BodyOf,
+  type routes,
+  type Transaction,
+} from '@wallet/contract';
 
 import {
   load,
@@ -87,7 +94,7 @@ async function takeApproval(step: Step, topup: Topup): Promise<void> {
   } else {
     // The member has been charged for a top-up that they were told did not happen.
     step.schedule(cancelCharge, { reference: transactionId });
-    const details = { transactionId, amount, status };
+    const details = { transactionId, amount: formatWon(amount, 'en'), status };
     step.insert('cases', newCase({ kind: 'late_topup', memberId, details }, step.now));
   }
 }
