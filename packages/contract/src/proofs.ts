@@ -68,3 +68,16 @@ export const PROOF_TABLE: Record<Purpose, ActNeeds> = {
   change_email: { proofs: ['session', 'password'], sets: ['email'] },
   close: { proofs: ['session', 'password', 'pin'], sets: [] },
 };
+
+/** A session and a permit are there or not. The other proofs are asked for. */
+const QUESTION_FOR: Partial<Record<Proof, Question>> = {
+  line: 'code',
+  password: 'password',
+  pin: 'pin',
+};
+
+/** What a ticket asks, in order, until the right code shows who is asking. */
+export function questionsFor(purpose: Purpose): Question[] {
+  const { proofs, sets } = PROOF_TABLE[purpose];
+  return [...proofs.flatMap((proof) => QUESTION_FOR[proof] ?? []), ...sets];
+}

@@ -1,10 +1,8 @@
 import {
   after,
   MAX_WRONG_CODES,
-  PROOF_TABLE,
+  questionsFor,
   TICKET_LIFE_MS,
-  type Proof,
-  type Question,
   type TicketProgress,
 } from '@wallet/contract';
 import { min } from 'date-fns/min';
@@ -28,13 +26,6 @@ export interface Taking {
   take: (step: Step, ticket: TicketRow) => void | Promise<void>;
 }
 
-/** A session and a permit are there or not. The other proofs are asked for. */
-const QUESTION_FOR: Partial<Record<Proof, Question>> = {
-  line: 'code',
-  password: 'password',
-  pin: 'pin',
-};
-
 export const ticketKey = (secret: string): Key => `ticket:${fingerprint(secret)}`;
 
 /** What an earlier answer has put on the ticket. The order of questions ensures that it is there. */
@@ -48,8 +39,7 @@ export function newTicket(
   now: Date,
   facts: Pick<TicketRow, 'purpose' | 'language'> & Partial<TicketRow>
 ): TicketRow {
-  const { proofs, sets } = PROOF_TABLE[facts.purpose];
-  const questions = [...proofs.flatMap((proof) => QUESTION_FOR[proof] ?? []), ...sets];
+  const questions = questionsFor(facts.purpose);
   return {
     fingerprint: fingerprint(secret),
     memberId: null,
