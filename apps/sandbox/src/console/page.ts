@@ -32,7 +32,7 @@ const CLOCK_STEPS = {
   '31 days': 2_678_400,
 };
 
-const ANY_CARD = '4111 1111 1111 1111';
+const ANY_CARD = '4242 4242 4242 4242';
 
 const live = (context: Context, name: RegionName, attributes?: Markup) =>
   html`<div data-live="/console/${name}" ${attributes}>${REGIONS[name](context)}</div>`;
