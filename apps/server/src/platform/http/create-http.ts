@@ -1,11 +1,10 @@
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 
 import type { Platform } from '../platform';
-import { limitNesting, limitRate, MAX_BODY_BYTES, MAX_CONNECTIONS } from './limits';
+import { CONNECTION_LIMITS, limitNesting, limitRate, MAX_BODY_BYTES } from './limits';
 import { answerError } from './problems';
 import { addSecurityHeaders } from './security-headers';
 
-const REQUEST_TIMEOUT_MS = 15_000;
 const DRAIN_POLL_MS = 50;
 const DRAIN_TIMEOUT_MS = 5000;
 
@@ -19,10 +18,9 @@ export function createHttp({ log, settings }: Pick<Platform, 'log' | 'settings'>
     // Fastify's own lines hold addresses and whole URLs.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
-    requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: answerError,
   });
-  http.server.maxConnections = MAX_CONNECTIONS;
+  Object.assign(http.server, CONNECTION_LIMITS);
   http.addHook('onRequest', addSecurityHeaders);
   http.addHook('onRequest', limitRate(settings.rateLimits));
   http.addHook('preValidation', limitNesting);

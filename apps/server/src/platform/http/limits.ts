@@ -6,7 +6,15 @@ import type { RateLimits } from '../settings';
 
 export const MAX_BODY_BYTES = 32 * 1024;
 export const MAX_BODY_DEPTH = 16;
-export const MAX_CONNECTIONS = 30_000;
+
+const REQUEST_TIMEOUT_MS = 15_000;
+export const CONNECTION_LIMITS = {
+  maxConnections: 30_000,
+  // Node gives a request the longer of these two, and by itself looks only every 30 seconds.
+  headersTimeout: REQUEST_TIMEOUT_MS,
+  requestTimeout: REQUEST_TIMEOUT_MS,
+  connectionsCheckingInterval: SECOND_MS,
+};
 
 /** Loose enough for a load test from one machine. Production sets its own. */
 const DEFAULT_RATES: RateLimits = { perAddress: 100_000, perSession: 5000 };
