@@ -3,19 +3,16 @@ import type { transfer as korean } from '../ko/transfer';
 export const transfer: typeof korean = {
   money: {
     title: 'Send money',
-    person: 'To',
     amount: 'Amount to send',
     submit: 'Send {{amount, won}}',
     nonMember: 'We’ll text them. Unless they join and claim it in 7 days, it comes back.',
   },
   request: {
     title: 'Request money',
-    person: 'From',
     amount: 'Amount to request',
     submit: 'Request {{amount, won}}',
     nonMember: 'We’ll text them. They have 7 days to join and answer.',
   },
-  note: 'Note',
   noteField: 'Note (optional)',
   funds: 'Balance {{balance, won}} · {{remaining, won}} of today’s limit left',
   firstContact: 'You’ve never sent them money. Check the name and number.',
@@ -99,7 +96,6 @@ export const transfer: typeof korean = {
     from: 'From',
     to: 'To',
     number: 'Mobile number',
-    state: 'Status',
     createdAt: 'Sent',
     expiresAt: 'Open until',
     settledAt: 'Settled',

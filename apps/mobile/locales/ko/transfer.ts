@@ -5,19 +5,16 @@ import type { WordsFor } from '../gather';
 export const transfer = {
   money: {
     title: '송금하기',
-    person: '받는 분',
     amount: '보낼 금액',
     submit: '{{amount, won}} 보내기',
     nonMember: '문자로 알려드려요. 7일 안에 가입해서 받지 않으면 돌려드려요.',
   },
   request: {
     title: '요청하기',
-    person: '요청받는 분',
     amount: '요청할 금액',
     submit: '{{amount, won}} 요청하기',
     nonMember: '문자로 알려드려요. 7일 안에 가입하면 요청을 볼 수 있어요.',
   },
-  note: '메모',
   noteField: '메모 (선택)',
   funds: '잔액 {{balance, won}} · 오늘 남은 한도 {{remaining, won}}',
   firstContact: '처음 보내는 분이에요. 이름과 번호를 꼭 확인해 주세요.',
@@ -27,9 +24,9 @@ export const transfer = {
     money: { mine: '보낸 돈', theirs: '나에게 온 돈' },
     allowance: { mine: '보낸 용돈', theirs: '나에게 온 용돈' },
     request: { mine: '보낸 요청', theirs: '받은 요청' },
-    split: { mine: '더치페이 요청', theirs: '더치페이 내 몫' },
-    drawn: { mine: '뽑기 정산 요청', theirs: '뽑기로 낼 돈' },
-    draw: { mine: '뽑기 결과', theirs: '뽑기 결과' },
+    split: { mine: '정산 요청', theirs: '정산할 내 몫' },
+    drawn: { mine: '누가 낼까 요청', theirs: '뽑혀서 낼 돈' },
+    draw: { mine: '누가 낼까 결과', theirs: '누가 낼까 결과' },
   },
   chips: {
     waiting: '받기 대기',
@@ -67,7 +64,7 @@ export const transfer = {
   },
   payer: {
     viewer: '내가 뽑혔어요!',
-    member: '{{name}} 님이 뽑혔어요!',
+    member: '{{name}}님이 뽑혔어요!',
     nonMember: '아직 회원이 아닌 분이 뽑혔어요!',
   },
   delivery: {
@@ -101,7 +98,6 @@ export const transfer = {
     from: '보낸 분',
     to: '받는 분',
     number: '휴대폰 번호',
-    state: '상태',
     createdAt: '보낸 시각',
     expiresAt: '기한',
     settledAt: '처리 시각',
