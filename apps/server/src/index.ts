@@ -1,6 +1,8 @@
+export { pairOfMembers, postMessage } from './chat';
 export { addCouponProduct } from './coupons';
 export * from './gateways';
 export * from './key-rotation';
+export { memberKey, openWallet } from './ledger';
 export { migrate } from './migrations';
 export { addOperator, removeOperator } from './office';
 export { addMerchant, issueTillKey } from './payments';

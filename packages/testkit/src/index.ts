@@ -1,3 +1,4 @@
+export * from './bulk-chats';
 export * from './event-reader';
 export * from './members';
 export * from './money';
