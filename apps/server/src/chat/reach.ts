@@ -52,8 +52,8 @@ export async function actTowardParticipants<Result>(
     keys: guesses.flatMap(({ keys }) => keys),
     async decide(step, member) {
       const reached = [];
-      for (const guess of guesses) {
-        const field: string = `participants[${reached.length}]`;
+      for (const [at, guess] of guesses.entries()) {
+        const field = `participants[${at}]`;
         reached.push({ field, ...(await reach(step, member, guess, field)) });
       }
       const newPhones = reached.flatMap((person) => person.newPhones);
