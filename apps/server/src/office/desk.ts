@@ -29,7 +29,7 @@ export type Desk = (
 ) => void;
 
 const paramsSchema = shape({ id: idField() });
-const querySchema = shape({ cursor: idField(), done: stringField() });
+const querySchema = shape({ cursor: idField(), done: stringField<string>() });
 
 export const createDesk =
   (http: FastifyInstance, services: Services): Desk =>
