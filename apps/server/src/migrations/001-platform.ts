@@ -28,5 +28,5 @@ create table cases (
   opened_at timestamptz not null,
   closed_at timestamptz
 );
-create index cases_open on cases (id) where closed_at is null;
+create index cases_open on cases (opened_at, id) where closed_at is null;
 `;
