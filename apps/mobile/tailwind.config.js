@@ -10,7 +10,8 @@ module.exports = {
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
-    colors: { ...palette, transparent: 'transparent' },
+    // Tailwind's base styles give an empty field `gray.400`, whose own value is too faint.
+    colors: { ...palette, transparent: 'transparent', gray: { 400: palette.muted } },
     // Text is in rem and space in pixels, so a browser's text size acts as a phone's does.
     spacing: Object.fromEntries(Object.entries(spacing).map(([step, at]) => [step, inPixels(at)])),
     borderRadius: { none: '0', control: '12px', card: '16px', sheet: '24px', full: '9999px' },

@@ -21,7 +21,7 @@ export function Speaker({ mine, roomy, mark, aside, children }: SpeakerProps) {
   return (
     <View className={`items-end gap-1.5 ${direction} ${roomy ? 'pb-3' : 'pb-1'}`}>
       {children}
-      <View className={`w-14 ${edge}`}>
+      <View className={`w-[58px] ${edge}`}>
         {mark ? (
           <AppText variant="caption" weight="semibold" colour="brand">
             {mark}

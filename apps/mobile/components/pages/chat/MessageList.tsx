@@ -16,7 +16,7 @@ import { ThreadLine, type ThreadLineProps } from './ThreadLine';
 const TYPICAL_ROW_HEIGHT = 52;
 /** In screens. Older messages are there before the reader is. */
 const READ_AHEAD = 1;
-const GUTTERS = { paddingHorizontal: 16, paddingVertical: 4 };
+const GUTTERS = { padding: 16, paddingTop: 4, paddingBottom: 4 };
 
 const keyOf = ({ key }: ThreadRow) => key;
 const typeOf = (row: ThreadRow) => (row.type === 'message' ? row.message.kind : row.type);

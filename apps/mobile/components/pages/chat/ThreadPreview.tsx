@@ -1,4 +1,4 @@
-import { seoulDate, type Message, type Thread } from '@wallet/contract';
+import { cardStatusAt, seoulDate, type Message, type Thread } from '@wallet/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,7 +8,7 @@ import { Chip } from '@/components/shared/Chip';
 import { CountBadge } from '@/components/shared/CountBadge';
 import { Touchable } from '@/components/shared/Touchable';
 import { openChat } from '@/hooks/chat/open-chat';
-import { cardHeadline, cardState, cardStateLabel } from '@/lib/chat/card-words';
+import { cardHeadline, cardStateLabel } from '@/lib/chat/card-words';
 import { nameOf, personOfThread } from '@/lib/chat/person';
 import { dateText } from '@/lib/format';
 import { serverNow } from '@/lib/server-clock';
@@ -17,14 +17,17 @@ import { PersonAvatar } from '../people/PersonAvatar';
 
 const WAITING_LOOKS = {
   money: { tone: 'positive', icon: 'wallet' },
-  request: { tone: 'accent', icon: 'hand-left' },
+  request: { tone: 'accent', icon: 'receipt' },
 } as const;
 
 function previewOf(message: Message, now: Date): string {
   if (message.kind === 'text') return message.text ?? '';
   const headline = cardHeadline(message);
-  const isDone = cardState(message, now) === 'done';
-  return isDone ? headline : `${cardStateLabel(message, now)} · ${headline}`;
+  const status = cardStatusAt(message, now);
+  // Claimed is the ordinary case, and a card that waits for the viewer has a mark of its own.
+  const goesWithoutSaying =
+    !status || status === 'claimed' || (status === 'pending' && !message.mine);
+  return goesWithoutSaying ? headline : `${headline} · ${cardStateLabel(message, now)}`;
 }
 
 function whenText(instant: string, now: Date): string {

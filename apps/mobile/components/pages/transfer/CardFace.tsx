@@ -76,7 +76,7 @@ export function CardFace({ card }: CardFaceProps) {
             {wonText(card.amount ?? 0)}
           </AppText>
         </View>
-        <IconCircle tile name={icon} tone={isVoid ? 'neutral' : tone} />
+        <IconCircle tile size={36} name={icon} tone={isVoid ? 'neutral' : tone} />
       </View>
 
       {card.text ? (

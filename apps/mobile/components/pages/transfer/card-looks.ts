@@ -5,7 +5,7 @@ import type { Tone } from '@/theme/tones';
 export const CARD_LOOKS: Record<ReturnType<typeof cardFlavour>, { icon: IconName; tone: Tone }> = {
   money: { icon: 'paper-plane', tone: 'brand' },
   allowance: { icon: 'calendar', tone: 'brand' },
-  request: { icon: 'hand-left', tone: 'accent' },
+  request: { icon: 'receipt', tone: 'accent' },
   split: { icon: 'pie-chart', tone: 'accent' },
   drawn: { icon: 'dice', tone: 'accent' },
   draw: { icon: 'dice', tone: 'caution' },
