@@ -1,0 +1,1 @@
+export { LogInScreen as default } from '@/components/pages/membership/LogInScreen';

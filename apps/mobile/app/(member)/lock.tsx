@@ -1,0 +1,1 @@
+export { LockServiceScreen as default } from '@/components/pages/more/LockServiceScreen';

@@ -1,0 +1,24 @@
+import Constants from 'expo-constants';
+import { useTranslation } from 'react-i18next';
+
+import { LockedNotice } from '@/components/pages/shell/LockedNotice';
+import { AppText } from '@/components/shared/AppText';
+import { Screen } from '@/components/shared/Screen';
+import { useLocked } from '@/hooks/session/use-me';
+
+import { LogOutButton } from './LogOutButton';
+import { MoreMenu } from './MoreMenu';
+
+export function MoreScreen() {
+  const { t } = useTranslation();
+  const locked = useLocked();
+  return (
+    <Screen tab title={t('tabs.more')} ground="calm" gutter="list">
+      {locked ? <LockedNotice /> : <MoreMenu />}
+      <LogOutButton />
+      <AppText variant="caption" className="text-center">
+        {t('common.appName')} {Constants.expoConfig?.version}
+      </AppText>
+    </Screen>
+  );
+}
