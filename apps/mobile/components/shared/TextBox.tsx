@@ -2,6 +2,7 @@ import { useId, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/shared/use-announcement';
 import { palette } from '@/theme/tones';
 
 import { AppText } from './AppText';
@@ -9,12 +10,16 @@ import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { InlineError } from './InlineError';
 
+const UNDERSTOOD = { colour: 'positive', weight: 'semibold' } as const;
+
 export interface TextBoxProps extends TextInputProps {
   label: string;
   /** Keeps the label for screen readers only, as on a search field. */
   hideLabel?: boolean;
   icon?: IconName;
   hint?: string;
+  /** How the text was understood. It takes the hint's place, and is spoken. */
+  confirmation?: string;
   error?: string;
   /** Inside the box at its right, such as a timer. */
   trailing?: ReactNode;
@@ -27,6 +32,7 @@ export function TextBox({
   hideLabel,
   icon,
   hint,
+  confirmation,
   error,
   trailing,
   secureTextEntry,
@@ -36,6 +42,8 @@ export function TextBox({
   const noteId = useId();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
+  const note = confirmation ?? hint;
+  useAnnouncement(confirmation);
   const border = error ? 'border-danger' : focused ? 'border-brand' : 'border-edge';
   return (
     <View className="gap-1.5">
@@ -50,7 +58,7 @@ export function TextBox({
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
-          aria-describedby={error || hint ? noteId : undefined}
+          aria-describedby={error || note ? noteId : undefined}
           placeholderTextColor={palette.muted}
           secureTextEntry={secureTextEntry && !revealed}
           {...input}
@@ -64,7 +72,7 @@ export function TextBox({
           }}
           className="min-h-[52px] min-w-0 flex-1 py-3 font-sans text-[1rem] text-ink web:outline-none"
         />
-        {trailing}
+        {confirmation ? <Icon name="checkmark-circle" colour="positive" /> : trailing}
         {secureTextEntry && (
           <IconButton
             icon={revealed ? 'eye-off-outline' : 'eye-outline'}
@@ -74,9 +82,9 @@ export function TextBox({
         )}
       </View>
       <InlineError id={noteId} message={error} />
-      {hint && !error ? (
-        <AppText id={noteId} variant="caption">
-          {hint}
+      {note && !error ? (
+        <AppText id={noteId} aria-live="polite" variant="caption" {...(confirmation && UNDERSTOOD)}>
+          {note}
         </AppText>
       ) : null}
     </View>
