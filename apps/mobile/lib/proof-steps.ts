@@ -1,5 +1,6 @@
 import {
   PROOF_TABLE,
+  questionsFor,
   type LinePurpose,
   type OpenedTicket,
   type Person,
@@ -56,12 +57,6 @@ export const restarted = (purpose: Purpose, restartedBy?: Problem): ProofState =
   step: stepThatOpens(purpose),
   restartedBy,
 });
-
-function questionsFor(purpose: Purpose): Question[] {
-  const { proofs, sets } = PROOF_TABLE[purpose];
-  const secrets = proofs.filter((proof) => proof === 'password' || proof === 'pin');
-  return isLinePurpose(purpose) ? ['code', ...secrets, ...sets] : [...secrets, ...sets];
-}
 
 function countedSteps({ purpose, ticket }: ProofState): Step[] {
   const questions = ticket?.questions ?? questionsFor(purpose);
