@@ -1,17 +1,21 @@
-import { getApps } from '@react-native-firebase/app';
-import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
+import type * as Crashlytics from '@react-native-firebase/crashlytics';
+import Constants from 'expo-constants';
 
-/** A build without the issuer's Firebase files has no Firebase app, and reports nothing. */
-const crashlytics = () => (getApps().length > 0 ? getCrashlytics() : undefined);
+// A build without the issuer's Firebase files has no Firebase in it to import.
+const sdk = (): typeof Crashlytics | undefined =>
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  Constants.expoConfig?.extra?.crashReports
+    ? require('@react-native-firebase/crashlytics')
+    : undefined;
 
 export function recordCrash(error: Error): void {
-  const reporter = crashlytics();
-  if (reporter) recordError(reporter, error);
+  const crashlytics = sdk();
+  crashlytics?.recordError(crashlytics.getCrashlytics(), error);
 }
 
 /** Crashlytics reports uncaught errors by itself, message and all, so `clean` goes in front. */
 export function recordUncaught(clean: (error: unknown) => Error): void {
-  if (!crashlytics()) return;
+  if (!sdk()?.getCrashlytics()) return;
   const report = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error, fatal) => report(clean(error), fatal));
 }

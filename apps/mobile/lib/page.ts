@@ -1,4 +1,4 @@
-import type { TextInput } from 'react-native';
+import type { TextInput, View } from 'react-native';
 
 // What a browser needs to be told, and a phone does by itself. See the web twin.
 
@@ -11,3 +11,5 @@ export function listenToKeys(_onKey: (key: string) => void): () => void {
 }
 
 export const pressedBySpace = (_onPress: () => void): object => ({});
+
+export function focusHeading(_screen: View | null): void {}

@@ -34,3 +34,12 @@ export const pressedBySpace = (onPress: () => void) => ({
     onPress();
   },
 });
+
+/** Starts a screen reader at a new screen's heading, unless its field or sheet has taken the focus. */
+export function focusHeading(screen: HTMLElement | null): void {
+  const heading = screen?.querySelector('h1');
+  const focused = document.activeElement;
+  if (!heading || screen?.contains(focused) || focused?.closest('[aria-modal]')) return;
+  heading.tabIndex = -1;
+  heading.focus({ preventScroll: true });
+}

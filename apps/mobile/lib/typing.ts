@@ -1,4 +1,11 @@
-import { amountField, formatPhone, parseAmount, parsePhone, type Won } from '@wallet/contract';
+import {
+  amountField,
+  foldTyped,
+  formatPhone,
+  parseAmount,
+  parsePhone,
+  type Won,
+} from '@wallet/contract';
 import { createNumberMask, formatWithMask } from 'react-native-mask-input';
 
 // A mask drops whatever does not fit, which would turn a pasted `5,000.00` into 500,000. So text
@@ -22,7 +29,8 @@ function inserted(text: string, before: string): string {
 /** What an amount field shows after an edit. */
 export function tidyAmount(text: string, before: string): string {
   // Typing or deleting among our own commas leaves them misplaced, through no fault of the typist.
-  if (before === grouped(before) && /^\d?$/.test(inserted(text, before))) return grouped(text);
+  const keystroke = /^\d?$/.test(foldTyped(inserted(text, before)));
+  if (keystroke && before === grouped(before)) return grouped(foldTyped(text));
   const parsed = parseAmount(text);
   return parsed.ok ? grouped(String(parsed.value)) : text;
 }

@@ -35,3 +35,8 @@ body {
 #root {
   display: flex;
 }
+
+/* Focused only so that a screen reader starts there. */
+h1:focus {
+  outline: none;
+}

@@ -9,7 +9,8 @@ const VARIANTS = {
   row: { size: 'text-base', weight: 'semibold', colour: 'ink' },
   title: { size: 'text-xl', weight: 'bold', colour: 'ink' },
   headline: { size: 'text-2xl', weight: 'bold', colour: 'ink' },
-  amount: { size: 'text-4xl', weight: 'bold', colour: 'brand' },
+  // Larger already than body text at 200%, and if it grew too its digits would break across lines.
+  amount: { size: 'text-[36px] leading-[44px]', weight: 'bold', colour: 'brand' },
 } as const;
 
 const WEIGHTS = { regular: 'font-normal', semibold: 'font-semibold', bold: 'font-bold' };
@@ -38,6 +39,8 @@ export function AppText({
   return (
     <Text
       {...(heading && { role: 'heading', 'aria-level': heading })}
+      allowFontScaling={variant !== 'amount'}
+      lineBreakStrategyIOS="hangul-word"
       {...text}
       className={`max-w-full font-sans ${VARIANTS[variant].size} ${WEIGHTS[weight]} ${className}`}
       style={[{ color: palette[colour] }, figures && { fontVariant: ['tabular-nums'] }, style]}

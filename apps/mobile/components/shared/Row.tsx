@@ -45,19 +45,20 @@ export function Row({
   disabled,
   selected,
   multiple,
-  trailing = onPress && <RowMark selected={selected} />,
+  trailing,
 }: RowProps) {
   const content = (
     <>
       {leading}
-      {/* With large text the trailing part drops below the title instead of squeezing it. */}
+      {/* Short of room, the trailing part drops below the title instead of squeezing it. */}
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
-        <View className="shrink grow basis-20 gap-0.5">
+        <View className="shrink grow basis-[6.5rem] gap-0.5">
           <AppText variant="row">{title}</AppText>
           {caption ? <AppText variant="caption">{caption}</AppText> : null}
         </View>
         {trailing}
       </View>
+      {onPress && trailing === undefined && <RowMark selected={selected} />}
     </>
   );
   if (!onPress) return <View className={LAYOUT}>{content}</View>;

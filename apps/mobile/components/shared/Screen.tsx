@@ -1,16 +1,19 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from '@/lib/keyboard';
 import { goBack } from '@/lib/navigation';
+import { focusHeading } from '@/lib/page';
 import { palette } from '@/theme/tones';
 
 import { preloadScreens } from '../preload';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 const GUTTERS = { form: 24, list: 16 };
+/** Below this many points, a form takes a list's narrower gutter too. */
+const ROOMY_WIDTH = 360;
 /** Room for a field's error between the field and whatever is below it. */
 const FIELD_CLEARANCE = 48;
 
@@ -45,14 +48,20 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const backgroundColor = palette[ground];
-  const paddingHorizontal = GUTTERS[gutter];
+  const paddingHorizontal = GUTTERS[useWindowDimensions().width < ROOMY_WIDTH ? 'list' : gutter];
   const paddingBottom = tab ? 0 : insets.bottom;
+  const frame = useRef<View>(null);
+  const inFront = useIsFocused();
   // A browser would let the Tab key into the screens that stay mounted behind this one.
-  const covered = useIsFocused() ? '' : 'web:invisible';
+  const covered = inFront ? '' : 'web:invisible';
   useEffect(() => preloadScreens(), []);
+  useEffect(() => {
+    if (inFront) focusHeading(frame.current);
+  }, [inFront]);
 
   return (
     <View
+      ref={frame}
       className={`flex-1 ${covered}`}
       style={{ backgroundColor, paddingTop: insets.top, paddingBottom }}>
       {title !== undefined && <ScreenHeader title={title} onBack={onBack} {...header} />}

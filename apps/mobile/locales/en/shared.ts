@@ -13,7 +13,7 @@ export const shared: typeof korean = {
     copied: 'Copied',
     loading: 'Loading',
     nothingYet: 'Nothing here yet',
-    offline: 'You’re offline. Money can’t move until you reconnect.',
+    offline: 'You’re offline. Reconnect to pay or send.',
     loadsWhenOnline: 'This will load when you’re back online',
     noReply: 'We couldn’t reach the server. Check your connection and try again.',
     notPossible: 'That can’t be done right now. If it keeps happening, call support.',

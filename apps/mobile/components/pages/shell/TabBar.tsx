@@ -42,7 +42,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               variant="caption"
               weight={selected ? 'bold' : 'regular'}
               colour={colour}
-              className="text-center">
+              maxFontSizeMultiplier={1.5}
+              className="text-center web:text-[length:min(0.75rem,18px)]">
               {label}
             </AppText>
             <CountBadge count={count} className="absolute left-1/2 top-1 ml-1" />

@@ -1,0 +1,87 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import * as ScreenCapture from 'expo-screen-capture';
+import * as SecureStore from 'expo-secure-store';
+import { Modal, Platform } from 'react-native';
+
+import { recordCrash } from '@/lib/crashlytics';
+import { useSession } from '@/lib/session';
+
+import { refuseWith, server, SOME_ID } from './server';
+
+jest.mock('@/lib/crashlytics');
+
+const APP = path.join(__dirname, '../app');
+const PARAMS = { id: SOME_ID, purpose: 'join' };
+
+const routeFiles = fs
+  .readdirSync(APP, { recursive: true })
+  .map((file) => file.replaceAll(path.sep, '/'))
+  .filter((file) => /(^|\/)[^_+/][^/]*\.tsx$/.test(file));
+
+const addressOf = (file) =>
+  `/${file.replace(/\(.+?\)\//g, '').replace(/(\/?index)?\.tsx$/, '')}`.replace(
+    /\[(\w+)\]/g,
+    (_, name) => PARAMS[name]
+  );
+
+/** Lets replies arrive, and then those to the calls that the first ones led to. */
+async function settle() {
+  for (let round = 0; round < 4; round++) await act(() => jest.advanceTimersByTimeAsync(20));
+}
+
+async function open(address, { signedIn = true } = {}) {
+  useSession.setState({}, true);
+  SecureStore.getItemAsync.mockResolvedValue(signedIn ? 'token' : null);
+  const app = renderRouter(APP, { initialUrl: address });
+  await settle();
+  return app;
+}
+
+async function press(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await settle();
+}
+
+test.each(routeFiles)('%s mounts', async (file) => {
+  const app = await open(addressOf(file), { signedIn: file.startsWith('(member)') });
+
+  expect(recordCrash).not.toHaveBeenCalled();
+  expect(app.getPathname()).toBe(addressOf(file));
+  expect(screen.getAllByRole('heading')).not.toHaveLength(0);
+});
+
+describe('the PIN sheet', () => {
+  const pressSystemBack = () => act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+  const slideAway = jest.spyOn(jest.requireMock('@gorhom/bottom-sheet').default.prototype, 'close');
+
+  beforeEach(async () => {
+    await open('/topup');
+    await press('+10,000');
+    await press('Top up ₩10,000');
+  });
+
+  it('is hidden from capture and the app switcher', () => {
+    expect(ScreenCapture.preventScreenCaptureAsync).toHaveBeenCalledTimes(1);
+    expect(ScreenCapture.enableAppSwitcherProtectionAsync).toHaveBeenCalledTimes(
+      Platform.OS === 'ios' ? 1 : 0
+    );
+  });
+
+  it('closes on the back button, but not while money moves', async () => {
+    let reply;
+    server.script('topUp', () => new Promise((resolve) => (reply = resolve)));
+    for (const digit of '281937') await press(digit);
+    pressSystemBack();
+    expect(slideAway).not.toHaveBeenCalled();
+
+    reply(refuseWith('wrong_pin', { triesLeft: 4 }));
+    await settle();
+    expect(screen.getByRole('alert')).toHaveTextContent(/Tries left: 4/);
+    expect(screen.getByLabelText('0 of 6 digits entered')).toBeOnTheScreen();
+    pressSystemBack();
+    expect(slideAway).toHaveBeenCalled();
+  });
+});
