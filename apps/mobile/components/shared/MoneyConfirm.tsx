@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import type { MoneyFlow } from '@/hooks/money/use-money-action';
 import { useOnline } from '@/hooks/shared/use-online';
+import { useSecondTapGuard } from '@/hooks/shared/use-second-tap-guard';
 import { openTopUp } from '@/hooks/wallet/use-shortfall';
 import { explain } from '@/lib/explain';
 
@@ -79,7 +80,7 @@ function MoneyStep({ action, remedy }: MoneyConfirmProps) {
 /** The confirm step of every money action: the summary, the PIN, and what came of it. */
 export function MoneyConfirm({ children, ...step }: MoneyConfirmProps) {
   return (
-    <View className="gap-5">
+    <View className="gap-5" style={useSecondTapGuard(step.action.phase)}>
       {children}
       <MoneyStep {...step} />
     </View>

@@ -52,7 +52,8 @@ export function useConversation() {
     if (message.threadId !== threadId) navigation.setParams({ id: message.threadId });
   }
 
-  const timeline = threadId ? query.data : EMPTY_TIMELINE;
+  // Once there, the conversation never goes back to loading, which would close a sheet mid-send.
+  const timeline = query.data ?? (arrival.id === UNSTARTED ? EMPTY_TIMELINE : undefined);
   const conversation: Conversation | undefined = person && timeline && { person, timeline, keep };
   return {
     arrival,

@@ -1,4 +1,4 @@
-import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import type { Message } from '@wallet/contract';
 
 import {
@@ -50,6 +50,7 @@ export const useTimeline = (threadId: string | undefined) =>
   useQuery({
     queryKey: keyOf(threadId),
     queryFn: threadId ? () => catchUp(threadId) : skipToken,
+    placeholderData: keepPreviousData,
     // Merging already keeps what has not changed.
     structuralSharing: false,
   });
