@@ -1,3 +1,4 @@
+export { audit, describeFinding, type Finding } from './audit';
 export { pairOfMembers, postMessage } from './chat';
 export { addCouponProduct } from './coupons';
 export * from './gateways';
