@@ -1,4 +1,4 @@
-import { build } from 'esbuild';
+import { build, type Plugin } from 'esbuild';
 
 import manifest from '../package.json' with { type: 'json' };
 
@@ -9,7 +9,11 @@ const DEFINE_REQUIRE = `const require = process.getBuiltinModule('module').creat
  * Makes one file of a program, and resolves with the files that went into it. The root's own
  * dependencies ship binaries, so they stay outside and are installed with the package.
  */
-export async function bundle(entry: string, outfile: string): Promise<string[]> {
+export async function bundle(
+  entry: string,
+  outfile: string,
+  plugins: Plugin[] = []
+): Promise<string[]> {
   const { metafile } = await build({
     entryPoints: [entry],
     outfile,
@@ -20,6 +24,7 @@ export async function bundle(entry: string, outfile: string): Promise<string[]> 
     external: Object.keys(manifest.dependencies),
     banner: { js: DEFINE_REQUIRE },
     metafile: true,
+    plugins,
   });
   return Object.keys(metafile.inputs);
 }

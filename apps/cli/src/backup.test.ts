@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { balanceOf, createDatabase, freshPhone, join, topUp } from '@wallet/testkit';
 import { startPostgres } from '@wallet/testkit/postgres';
-import { startProduct } from '@wallet/testkit/product';
+import { runCommand, startProduct } from '@wallet/testkit/product';
 import { findProgram } from '@wallet/testkit/programs';
 import { describe, expect, onTestFinished, test } from 'vitest';
+
+import { withDatabase } from './database';
 
 const WEEK_SECONDS = 7 * 24 * 60 * 60;
 
@@ -15,7 +17,7 @@ async function startOn({ url }) {
 }
 
 describe.skipIf(!findProgram('postgres'))('a backup of a live database', () => {
-  test('restores its money, its first answers and the jobs that were still to run', async () => {
+  test('restores money, first answers and waiting jobs, and can be audited', async () => {
     const postgres = await startPostgres();
     onTestFinished(() => postgres.close());
     const [live, spare] = [await createDatabase(postgres.url), await createDatabase(postgres.url)];
@@ -36,5 +38,10 @@ describe.skipIf(!findProgram('postgres'))('a backup of a live database', () => {
     expect(await balanceOf(restored, member)).toBe(45_000);
     await restored.sandbox.advance(WEEK_SECONDS);
     expect(await balanceOf(restored, member)).toBe(50_000);
+
+    const audit = () => runCommand(['audit'], { DATABASE_URL: spare.url });
+    expect(await audit()).toEqual({ status: 0, output: 'The audit is clean.\n' });
+    await withDatabase(spare, (driver) => driver.query('update wallets set balance = balance + 1'));
+    expect(await audit()).toEqual({ status: 1, output: expect.stringContaining(member.id) });
   });
 });

@@ -34,6 +34,13 @@ export async function withDatabase<Result>(
   }
 }
 
+/** A mistyped setting must not pass for a wallet with nothing wrong in it. */
+export async function requireBooks(driver: Driver): Promise<void> {
+  const { rows } = await driver.query(`select where to_regclass('entries') is null`);
+  if (rows.length > 0)
+    throw new StartError('No wallet is in this database. Check DATABASE_URL or DATA_DIR.');
+}
+
 function explainOutage(error: Error): never {
   const { message, code } = (error.cause ?? error) as NodeJS.ErrnoException;
   throw new StartError(`The database at DATABASE_URL cannot be reached: ${message || code}.`);

@@ -2,12 +2,20 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { addOperator, migrate, removeOperator, StartError, type Driver } from '@wallet/server';
+import {
+  addOperator,
+  audit,
+  describeFinding,
+  migrate,
+  removeOperator,
+  StartError,
+  type Driver,
+} from '@wallet/server';
 import { program } from 'commander';
 import { object, string } from 'yup';
 
 import manifest from '../../../package.json' with { type: 'json' };
-import { placeOf, withDatabase } from './database';
+import { placeOf, requireBooks, withDatabase } from './database';
 import { readEnvironment, secureDatabaseUrl } from './environment';
 import { newKey, rekey } from './keys';
 import { startLocal, type LocalOptions } from './local';
@@ -66,6 +74,15 @@ program
   .action(async () => {
     const ran = await onDatabase(migrate);
     console.log([...ran.map((name) => `Ran ${name}`), 'The database is up to date.'].join('\n'));
+  });
+
+program
+  .command('audit')
+  .description('recompute the books from their entries, and exit with 1 if a rule is broken')
+  .action(async () => {
+    const findings = await onDatabase((driver) => requireBooks(driver).then(() => audit(driver)));
+    console.log(findings.map(describeFinding).join('\n') || 'The audit is clean.');
+    process.exitCode = findings.length > 0 ? 1 : 0;
   });
 
 program
