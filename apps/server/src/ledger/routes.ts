@@ -3,10 +3,11 @@ import { routes } from '@wallet/contract';
 import type { Api } from '../platform/http/api';
 import type { Platform } from '../platform/platform';
 import { refuse } from '../platform/refusal';
+import { hasSealedFields, unsealFields } from '../platform/sealed-fields';
 import { requireActive } from './members';
 import { toWallet } from './wallet';
 
-export function mountLedger(api: Api, { find, clock }: Platform): void {
+export function mountLedger(api: Api, { find, clock, keyring }: Platform): void {
   api.guard('member', async (credentials) => {
     const caller = await api.identify('session', credentials);
     // With a request id, `act` checks the lock itself, after looking for a first answer.
@@ -22,6 +23,7 @@ export function mountLedger(api: Api, { find, clock }: Platform): void {
 
   api.handle(routes.readOutcome, async ({ caller, params: { requestId } }) => {
     const outcome = await find('outcomes', { ownerId: caller.memberId, requestId });
-    return outcome ? { status: outcome.status, body: outcome.body ?? null } : refuse('not_found');
+    const { status, body = null } = outcome ?? refuse('not_found');
+    return { status, body: hasSealedFields(body) ? await unsealFields(keyring, body) : body };
   });
 }

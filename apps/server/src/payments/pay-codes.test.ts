@@ -108,6 +108,8 @@ describe('a pay code', () => {
     const token = await showCode(world, member, requestId);
     expect(token.code).toMatch(/^\d{20}$/);
     expect(await showCode(world, member, requestId)).toEqual(token);
+    const outcome = await world.call('readOutcome', { as: member, params: { requestId } });
+    expect(outcome.body).toEqual(token);
     await scan({ code: token.code.replace(/\d{4}/g, '$& ') });
 
     for (const table of ['payCodes', 'outcomes']) {
