@@ -6,6 +6,9 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 
+// The web build carries the QR reader's wasm as it does a font.
+config.resolver.assetExts.push('wasm');
+
 // The API serves its own origin only, so `expo start --web` hands calls on to the local server.
 config.server.enhanceMiddleware = (metro) => (request, response, next) => {
   const { url: path, method, headers } = request;

@@ -5,7 +5,7 @@ import { i18n } from './i18n';
 import { isRefusal, NoReply } from './refusal';
 
 function wordsFor(key: string, facts: RefusalFacts, fallback: string): string {
-  const variant = String(facts.endedBy ?? (facts.until ? 'until' : ''));
+  const variant = String(facts.endedBy ?? facts.codeKind ?? (facts.until ? 'until' : ''));
   const words = i18n.t([`${key}_${variant}`, key], { replace: facts, defaultValue: fallback });
   // A newer server may send a code without the fact that this version's text expects.
   return words.includes('{{') ? fallback : words;

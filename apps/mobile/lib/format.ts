@@ -52,3 +52,6 @@ export function inManUnits(amount: number): string {
   });
   return `${parts.join(' ') || 0}원`;
 }
+
+/** A long code as it is read aloud: `1234 5678 9012`. */
+export const inFours = (code: string): string => code.replace(/.{4}(?=.)/g, '$& ');

@@ -1,4 +1,11 @@
-import type { Approval, BasketLine, CodeStatus, PaymentReceipt, Route } from '@wallet/contract';
+import type {
+  Approval,
+  BasketLine,
+  CodeStatus,
+  PaymentReceipt,
+  RefusalFacts,
+  Route,
+} from '@wallet/contract';
 
 import {
   payMerchant,
@@ -15,8 +22,8 @@ import { creditPoints } from './points';
 import { pointsFor, type Price } from './pricing';
 import type { MerchantRow, PointsCardRow } from './tables';
 
-export function requireOpen(status: CodeStatus): void {
-  if (status !== 'open') refuse(status === 'paid' ? 'code_used' : 'code_expired');
+export function requireOpen(status: CodeStatus, facts?: RefusalFacts): void {
+  if (status !== 'open') refuse(status === 'paid' ? 'code_used' : 'code_expired', facts);
 }
 
 interface Sale extends Price {

@@ -50,7 +50,7 @@ async function open(step: Step, merchantId: string, basket: BasketLine[]) {
 
 async function findPayable(find: Find, id: string, now: Date) {
   const request = await findRequest(find, id);
-  requireOpen(statusAt(now, request));
+  requireOpen(statusAt(now, request), { codeKind: 'qr' });
   return { ...request, merchant: await findActiveMerchant(find, request.merchantId) };
 }
 

@@ -9,8 +9,12 @@ import type { IconName } from '@/components/shared/Icon';
 import { wonText } from '@/lib/format';
 import type { Colour, Tone } from '@/theme/tones';
 
-/** A top-up's first answer has none of the fields that History adds. */
-export type ShownLine = Transaction & Partial<HistoryLine>;
+/** The first answer to a top-up or a payment has none of the fields that History adds. */
+export type ShownLine = Pick<
+  Transaction,
+  'type' | 'status' | 'amount' | 'discount' | 'pointsEarned' | 'createdAt'
+> &
+  Partial<HistoryLine>;
 
 const TYPES: Record<TransactionType, { icon: IconName; incoming: boolean }> = {
   topup: { icon: 'add', incoming: true },

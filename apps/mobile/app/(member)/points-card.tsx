@@ -1,0 +1,1 @@
+export { PointsCardScreen as default } from '@/components/pages/pay/PointsCardScreen';
