@@ -1,6 +1,30 @@
 import type { shop as korean } from '../ko/shop';
 
 export const shop: typeof korean = {
-  refusals: {},
+  catalogue: 'Coupons and gift certificates',
+  empty: 'Nothing on sale right now',
+  emptyHint: 'New coupons and gift certificates will show here.',
+  saving: '{{percent}}% off',
+  detail: 'Details',
+  faceValue: 'Worth',
+  validity: 'Valid for',
+  validDays_one: '{{count}} day',
+  validDays_other: '{{count}} days',
+  howToUse: 'Paid from your balance. To use it, show the shop its code in My coupons.',
+  buy: 'Buy for {{price, won}}',
+  confirm: 'Confirm purchase',
+  bought: 'Added to My coupons',
+  mine: {
+    title: 'My coupons',
+    empty: 'No coupons yet',
+    emptyHint: 'What you buy in Shop is kept here.',
+    terms: 'Worth {{faceValue, won}} · Through {{expiresAt, date}}',
+    statuses: { unused: 'Unused', used: 'Used', expired: 'Expired' },
+    copy: 'Copy the code',
+    markUsed: 'Mark used',
+    markTitle: 'Mark this coupon used?',
+    markMessage: '{{title}}\nThis can’t be undone.',
+  },
+  refusals: { coupon_expired: 'This coupon has expired.' },
   reasons: {},
 };

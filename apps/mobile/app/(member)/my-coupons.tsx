@@ -1,0 +1,1 @@
+export { MyCouponsScreen as default } from '@/components/pages/shop/MyCouponsScreen';

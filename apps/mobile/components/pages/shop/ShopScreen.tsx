@@ -1,0 +1,76 @@
+import type { CouponProduct } from '@wallet/contract';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/shared/AppText';
+import { Button } from '@/components/shared/Button';
+import { Card } from '@/components/shared/Card';
+import { Icon, IconCircle } from '@/components/shared/Icon';
+import { PagedList } from '@/components/shared/PagedList';
+import { Screen } from '@/components/shared/Screen';
+import { StatusView } from '@/components/shared/StatusView';
+import { Touchable } from '@/components/shared/Touchable';
+import { useCatalogue } from '@/hooks/shop/use-coupons';
+import { wonText } from '@/lib/format';
+
+import { SavingChip } from './SavingChip';
+
+function ProductCard(product: CouponProduct) {
+  return (
+    <Card padding="none">
+      <Touchable
+        onPress={() => router.push(`/coupons/${product.id}`)}
+        className="flex-row items-center gap-3 p-4">
+        <IconCircle tile name="gift-outline" tone="accent" size={56} />
+        <View className="flex-1 gap-1">
+          <AppText variant="row">{product.title}</AppText>
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <AppText figures variant="row" weight="bold" colour="brand">
+              {wonText(product.price)}
+            </AppText>
+            <SavingChip {...product} />
+          </View>
+        </View>
+        <Icon name="chevron-forward" size={18} colour="muted" />
+      </Touchable>
+    </Card>
+  );
+}
+
+export function ShopScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      tab
+      title={t('tabs.shop')}
+      scroll={false}
+      actions={
+        <Button
+          compact
+          variant="secondary"
+          icon="ticket-outline"
+          label={t('shop.mine.title')}
+          onPress={() => router.push('/my-coupons')}
+        />
+      }>
+      <PagedList
+        query={useCatalogue()}
+        header={
+          <AppText heading={2} weight="semibold" colour="muted" className="px-2 pb-2">
+            {t('shop.catalogue')}
+          </AppText>
+        }
+        renderItem={(product) => <ProductCard {...product} />}
+        empty={
+          <StatusView
+            icon="gift-outline"
+            tone="accent"
+            title={t('shop.empty')}
+            message={t('shop.emptyHint')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
