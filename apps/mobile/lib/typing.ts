@@ -4,6 +4,7 @@ import {
   formatPhone,
   parseAmount,
   parsePhone,
+  won,
   type Won,
 } from '@wallet/contract';
 import { createNumberMask, formatWithMask } from 'react-native-mask-input';
@@ -58,3 +59,9 @@ export const typedAmountField = (range: { min: Won; max: Won }) =>
       return parsed.ok ? 'invalid' : parsed.reason;
     })
     .required();
+
+/** The amount that a field holds so far, or 0 while its text is no amount. */
+export function amountSoFar(typed = ''): Won {
+  const parsed = parseAmount(typed);
+  return parsed.ok ? parsed.value : won(0);
+}

@@ -1,7 +1,6 @@
 import {
   groupDigits,
   MAX_BALANCE,
-  parseAmount,
   routes,
   shape,
   TOPUP_RANGE,
@@ -12,7 +11,7 @@ import { useWatch } from 'react-hook-form';
 
 import { useMoneyAction } from '@/hooks/money/use-money-action';
 import { useCheckedForm } from '@/hooks/shared/use-checked-form';
-import { typedAmountField } from '@/lib/typing';
+import { amountSoFar, typedAmountField } from '@/lib/typing';
 
 import { useFundingSources } from './use-funding-sources';
 import { useShortfall } from './use-shortfall';
@@ -25,7 +24,7 @@ const toCover = (shortBy: number) =>
 
 export function useTopUp() {
   const form = useCheckedForm(schema, { amount: toCover(useShortfall()) });
-  const typed = parseAmount(useWatch({ control: form.control, name: 'amount' }));
+  const amount = amountSoFar(useWatch({ control: form.control, name: 'amount' }));
   const action = useMoneyAction(routes.topUp);
   const wallet = useWallet().data;
 
@@ -44,7 +43,7 @@ export function useTopUp() {
   return {
     form,
     action,
-    amount: typed.ok ? typed.value : 0,
+    amount,
     balance: wallet?.balance,
     room: wallet && MAX_BALANCE - wallet.balance - wallet.reserved,
     sources,

@@ -1,6 +1,50 @@
 import type { split as korean } from '../ko/split';
 
 export const split: typeof korean = {
+  total: 'Total',
+  ways: { even: 'Evenly', custom: 'Custom' },
+  chosenWay: '{{label}}, selected',
+  wayHints: {
+    even: 'Any won left over go on your own share.',
+    custom: 'The shares must add up to the total. Yours may be 0.',
+  },
+  ownShare: 'My share',
+  shareOf: '{{name}}’s share',
+  short: '{{amount, won}} left to share out',
+  over: '{{amount, won}} over the total',
+  submit: 'Request {{amount, won}}',
+  submitEmpty: 'Request shares',
+  confirm_one: 'Ask {{count}} person?',
+  confirm_other: 'Ask {{count}} people?',
+  asked: 'To collect',
+  party: {
+    title: 'People {{size}}/{{max}}',
+    me: 'Me',
+    choose: 'Choose people',
+    change: 'Add or remove',
+    remove: 'Remove {{name}}',
+    full: 'That’s the most: {{max}} people, including you.',
+  },
+  all: {
+    title: 'My splits',
+    empty: 'No splits yet',
+    emptyHint: 'Split a bill, and see here who has paid.',
+  },
+  tracker: {
+    title: 'Who has paid',
+    shares: 'Shares',
+    settledShare: 'Paid',
+    paid: '{{paid}} of {{size}} paid',
+    unpaid: '{{unpaid, won}} unpaid',
+    statuses: { open: 'Open', settled: 'Settled', cancelled: 'Ended' },
+    stop: 'Cancel this split',
+    stopTitle: 'Cancel this split?',
+    stopMessage: 'Unpaid requests are withdrawn. What’s been paid stays with you.',
+  },
   refusals: {},
-  reasons: {},
+  reasons: {
+    shares_incomplete: 'Enter a share for everyone.',
+    shares_sum: 'The shares don’t add up to the total.',
+    share_out_of_range: 'You can ask each person for {{min, won}} to {{max, won}}.',
+  },
 };

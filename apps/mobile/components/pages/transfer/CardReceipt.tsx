@@ -46,6 +46,14 @@ export function CardReceipt({ cardId, conversation, cards }: CardReceiptProps) {
           <CardFace card={card} />
           <Particulars card={card} counterpart={conversation.person.counterpart} />
           <CardButtons card={card} handlers={cards} />
+          {card.kind === 'split' && card.mine && (
+            <Button
+              compact
+              variant="secondary"
+              label={t('split.tracker.title')}
+              onPress={() => router.navigate(`/split/${card.originId}`)}
+            />
+          )}
           {transactionId && (
             <Button
               compact

@@ -1,0 +1,1 @@
+export { DrawScreen as default } from '@/components/pages/draw/DrawScreen';

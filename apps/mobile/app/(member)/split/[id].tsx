@@ -1,0 +1,1 @@
+export { SplitTrackerScreen as default } from '@/components/pages/split/SplitTrackerScreen';
