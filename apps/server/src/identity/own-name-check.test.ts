@@ -2,7 +2,7 @@ import { LINE_PURPOSES } from '@wallet/contract';
 import { answerAll, freshPhone, join, proveLine, startWorld, useWorld } from '@wallet/testkit';
 import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { CODES_PER_DAY, MISMATCHES_PER_HOUR } from './limits';
+import { CODES_PER_DAY, mismatchCounters, MISMATCHES_PER_HOUR } from './limits';
 import { atOnce, BEHIND_PROXY, from, HOUR, otherThan, tally } from './testing';
 
 const world = useWorld(BEHIND_PROXY);
@@ -124,6 +124,24 @@ describe('the limit on mismatches', () => {
     const line = await world.sandbox.addLine();
     const answers = await atOnce(52, (at) => check(mistyped(line), `198.51.100.${at}`));
     expect(tally(answers)).toEqual({ identity_mismatch: 50, rate_limited: 2 });
+  });
+
+  it('stops an address at its 1,200th failure in an hour, whatever the numbers', async () => {
+    const address = '203.0.113.7';
+    const counter = mismatchCounters({ subject: '', purpose: 'join', address }).address;
+    await world.services.runner.run({
+      keys: [],
+      decide: (step) =>
+        step.insert('tries', {
+          bucket: counter.bucket,
+          count: 1199,
+          ...counter.judge(1199, step.now),
+        }),
+    });
+    const [one, other] = await atOnce(2, () => world.sandbox.addLine());
+
+    expect((await check(mistyped(one), address)).body).toMatchObject({ code: 'identity_mismatch' });
+    expect((await check(other, address)).body).toMatchObject({ limit: 'address' });
   });
 
   it.runIf(process.env.TEST_DATABASE_URL)('is shared by all nodes', async () => {

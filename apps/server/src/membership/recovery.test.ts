@@ -8,7 +8,7 @@ import {
   topUp,
   useWorld,
 } from '@wallet/testkit';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { permitReset } from '.';
 import {
@@ -103,6 +103,12 @@ describe('the pause after a reset', () => {
     expect((await send()).status).toBe(200);
     expect(await world.call('readMe', { as: token })).toMatchObject({ pausedUntil: null });
     expect((await reset('reset_password', member)).pausedUntil).toBeUndefined();
+  });
+
+  it('follows when the carrier cannot say whether the SIM is new', async () => {
+    const cannotSay = { outcome: 'uncheckable', carrier: 'alpha' };
+    vi.spyOn(world.services.gateways.carrier, 'simChangedWithin').mockResolvedValue(cannotSay);
+    expect((await reset('reset_pin', await join(world))).pausedUntil).toBeDefined();
   });
 
   it('follows a reset on a new line, to which the wallet moves', async () => {
