@@ -76,11 +76,14 @@ const mayRevisit = (step: Step, { ticket }: ProofState) =>
     ? ticket?.next === 'guardianCode'
     : step === 'identity' || step === 'newPassword' || step === 'newPin';
 
+/** These end by themselves, and leave the ticket as good as it was. */
+const PASSING_STOPS: StopName[] = ['carrierDown', 'tooManyTries'];
+
 /** Where Back leads within the flow, or nothing when it leaves the flow. */
 export function steppedBack(state: ProofState): ProofState | undefined {
   const { purpose, step, stop } = state;
   if (stop) {
-    const canGoOn = step === 'identity' || step === 'guardian' || stop.name === 'carrierDown';
+    const canGoOn = step === 'identity' || step === 'guardian' || PASSING_STOPS.includes(stop.name);
     if (canGoOn) return { ...state, stop: undefined };
     return isLinePurpose(purpose) ? restarted(purpose) : undefined;
   }

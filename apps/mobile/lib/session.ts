@@ -13,6 +13,8 @@ interface Session {
 
 export const useSession = create<Session>(() => ({}));
 
+export const useSignedIn = (): boolean => useSession(({ token }) => Boolean(token));
+
 const reportKeystore = (error: unknown) => reportCrash('keystore', error);
 
 export async function restoreSession(): Promise<void> {

@@ -4,12 +4,12 @@ import { useEffect } from 'react';
 
 import { useLocked } from '@/hooks/session/use-me';
 import { forgetDrafts } from '@/lib/proof-drafts';
-import { useSession } from '@/lib/session';
+import { useSignedIn } from '@/lib/session';
 
 /** The act that the address names, for as long as it is open to this person. */
 export function useProofPurpose(): Purpose | undefined {
   const { purpose: named } = useLocalSearchParams();
-  const signedIn = useSession(({ token }) => Boolean(token));
+  const signedIn = useSignedIn();
   const locked = useLocked();
 
   // The profile is masked, so a member's full details must not wait here for whoever has the phone.

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useSession } from '@/lib/session';
+import { useSignedIn } from '@/lib/session';
 import { readMe } from '@/services/session.service';
 
 /** The signed-in member. Live events keep it fresh, so mounting one more reader costs no call. */
 export function useMe() {
-  const signedIn = useSession(({ token }) => Boolean(token));
+  const signedIn = useSignedIn();
   return useQuery({ queryKey: ['me'], queryFn: readMe, enabled: signedIn, staleTime: Infinity });
 }
 

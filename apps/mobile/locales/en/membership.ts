@@ -10,7 +10,7 @@ export const membership: typeof korean = {
   welcome: {
     tagline: 'Money as easy as a message',
     points: {
-      open: { title: 'No bank account needed', text: 'Just a phone in your own name' },
+      open: { title: 'No bank account needed', text: 'Just a phone in your name' },
       chat: { title: 'Send money in a chat', text: 'To any Korean mobile number' },
       pay: { title: 'Pay in shops', text: 'Cafés, cinemas and more' },
     },

@@ -9,8 +9,8 @@ export const proofSteps: typeof korean = {
   person: {
     prompts: {
       join: {
-        heading: 'Let’s check this phone is in your name',
-        lead: 'No bank account or card needed.',
+        heading: 'Confirm your phone',
+        lead: 'It must be in your own name. You need no bank account or card.',
       },
       reset_password: {
         heading: 'First, confirm it’s you',
@@ -79,8 +79,8 @@ export const proofSteps: typeof korean = {
   code: {
     applicant: {
       matched: 'The line is in your name',
-      heading: 'Enter the code we texted you',
-      lead: 'Sent to {{phone}}.',
+      heading: 'Enter your code',
+      lead: 'We texted it to {{phone}}.',
     },
     guardian: {
       matched: 'The line is in your guardian’s name',

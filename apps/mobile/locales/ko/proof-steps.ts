@@ -69,12 +69,12 @@ export const proofSteps = {
   code: {
     applicant: {
       matched: '본인 명의 확인 완료',
-      heading: '문자로 받은 인증번호를 입력해 주세요',
-      lead: '{{phone}} 번호로 보냈어요.',
+      heading: '인증번호를 입력해 주세요',
+      lead: '{{phone}} 번호로 문자를 보냈어요.',
     },
     guardian: {
       matched: '보호자 명의 확인 완료',
-      heading: '보호자가 받은 인증번호를 입력해 주세요',
+      heading: '보호자가 받은 인증번호를\n입력해 주세요',
       lead: '{{phone}} 번호로 보냈어요. 입력하면 보호자가 가입에 동의한 것으로 기록돼요.',
     },
     label: '인증번호 6자리',
@@ -89,8 +89,8 @@ export const proofSteps = {
     },
   },
   password: {
-    heading: '지금 쓰는 비밀번호를 입력해 주세요',
-    lead: '로그인할 때 쓰는 비밀번호예요.',
+    heading: '비밀번호를 입력해 주세요',
+    lead: '지금 로그인할 때 쓰는 비밀번호예요.',
     label: '비밀번호',
     forgot: '비밀번호를 잊었나요?',
     wrong: '비밀번호가 맞지 않아요.',
@@ -98,8 +98,8 @@ export const proofSteps = {
     wait: '{{time}} 후에 다시 시도할 수 있어요',
   },
   pin: {
-    heading: '지금 쓰는 PIN을 입력해 주세요',
-    lead: '송금하거나 결제할 때 쓰는 숫자예요.',
+    heading: 'PIN을 입력해 주세요',
+    lead: '지금 송금과 결제에 쓰는 숫자예요.',
     closingLead: '입력을 마치면 지갑이 바로 해지돼요.',
     label: 'PIN 6자리',
     forgot: 'PIN을 잊었나요?',

@@ -17,18 +17,19 @@ function PermitBriefing({ flow }: StepProps) {
       flow={flow}
       heading={words.heading}
       lead={words.lead}
-      footer={
-        <>
-          <SupportButton variant="main" />
-          <Button variant="outline" label={words.proceed} onPress={flow.begin} />
-        </>
-      }>
+      footer={<SupportButton variant="main" />}>
       <PointList
         points={[
           { icon: 'call-outline', ...words.call },
           { icon: 'hourglass-outline', ...words.wait },
           { icon: 'key-outline', ...words.reset },
         ]}
+      />
+      <Button
+        variant="outline"
+        label={words.proceed}
+        onPress={flow.begin}
+        className="-mb-6 mt-auto"
       />
     </StepPage>
   );

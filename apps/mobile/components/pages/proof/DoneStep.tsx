@@ -4,13 +4,13 @@ import { ResultPage } from '@/components/pages/membership/ResultPage';
 import { Banner } from '@/components/shared/Banner';
 import { goBack } from '@/lib/navigation';
 import { leaveProofFor } from '@/lib/proof-navigation';
-import { useSession } from '@/lib/session';
+import { useSignedIn } from '@/lib/session';
 
 import type { StepProps } from './StepPage';
 
 export function DoneStep({ flow: { purpose, ticket } }: StepProps) {
   const { t } = useTranslation();
-  const signedIn = useSession(({ token }) => Boolean(token));
+  const signedIn = useSignedIn();
   // Joining ends on Home and closing on Welcome, with no page between.
   if (purpose === 'join' || purpose === 'close') return null;
 

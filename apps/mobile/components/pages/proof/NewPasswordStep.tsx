@@ -28,7 +28,7 @@ export function NewPasswordStep({ flow }: StepProps) {
       heading={t(`membership.newPassword.${flow.purpose === 'join' ? 'first' : 'another'}`)}
       lead={t('membership.newPassword.lead')}
       footer={<Button label={t('common.next')} busy={form.submitting} onPress={submit} />}>
-      <View role="form" className="gap-2.5">
+      <View role="form" className="gap-4">
         {/* Unseen: it tells a password manager which login to save the password under. */}
         {flow.applicant && (
           <TextInput
@@ -46,7 +46,7 @@ export function NewPasswordStep({ flow }: StepProps) {
           enterKeyHint="next"
           onSubmitEditing={() => form.setFocus('repeated')}
         />
-        <RuleList rules={rules} className="pb-3" />
+        <RuleList rules={rules} />
         <PasswordField
           {...field}
           name="repeated"

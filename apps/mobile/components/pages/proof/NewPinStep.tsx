@@ -26,7 +26,7 @@ export function NewPinStep({ flow }: StepProps) {
         error={error}
         onEdit={edit}
         onComplete={complete}>
-        <RuleList rules={rules} className="justify-center" />
+        <RuleList centred rules={rules} />
       </PinPad>
     </StepPage>
   );

@@ -5,7 +5,7 @@ import { useProofFlow } from '@/hooks/proof/use-proof-flow';
 import { useProofPurpose } from '@/hooks/proof/use-proof-purpose';
 import { leaveProofFor } from '@/lib/proof-navigation';
 import type { Step } from '@/lib/proof-steps';
-import { useSession } from '@/lib/session';
+import { useSignedIn } from '@/lib/session';
 
 import { BriefingStep } from './BriefingStep';
 import { CodeStep } from './CodeStep';
@@ -49,7 +49,7 @@ function Act({ purpose }: ActProps) {
 /** Joining, every recovery and every security change: one flow, a question at a time. */
 export function ProofScreen() {
   const purpose = useProofPurpose();
-  const start = useSession(({ token }) => (token ? '/' : '/welcome'));
+  const start = useSignedIn() ? '/' : '/welcome';
   useEffect(() => {
     if (!purpose) leaveProofFor(start);
   }, [purpose, start]);

@@ -7,20 +7,23 @@ import type { TickedRule } from '@/lib/secret-rules';
 
 interface RuleListProps {
   rules: TickedRule[];
-  className?: string;
+  /** In a centred line, as under a PIN's dots, rather than in two columns. */
+  centred?: boolean;
 }
 
 /** The rules for a password or PIN, each ticked as it is met. */
-export function RuleList({ rules, className = '' }: RuleListProps) {
+export function RuleList({ rules, centred }: RuleListProps) {
   const { t } = useTranslation();
   return (
-    <View role="list" className={`flex-row flex-wrap gap-x-4 gap-y-1.5 ${className}`}>
+    <View
+      role="list"
+      className={`flex-row flex-wrap gap-x-3 gap-y-1.5 ${centred ? 'justify-center' : '-mt-1.5 pb-2'}`}>
       {rules.map(({ reason, met }) => (
         <View
           key={reason}
           accessible
           role="listitem"
-          className="max-w-full flex-row items-center gap-1">
+          className={`max-w-full flex-row items-center gap-1 ${centred ? '' : 'min-w-[46%]'}`}>
           <View role="img" aria-label={t(met ? 'membership.rules.met' : 'membership.rules.unmet')}>
             <Icon
               name={met ? 'checkmark-circle' : 'ellipse-outline'}

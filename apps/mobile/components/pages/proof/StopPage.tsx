@@ -7,9 +7,12 @@ import { PointList } from '@/components/pages/membership/PointList';
 import { Prompt } from '@/components/pages/membership/Prompt';
 import { Chip } from '@/components/shared/Chip';
 import { Screen } from '@/components/shared/Screen';
+import type { Stop } from '@/lib/proof-steps';
+import { useSignedIn } from '@/lib/session';
 
-import { Remedies, type StopProps } from './Remedies';
-import { STOPS } from './stops';
+import { RemedyButton } from './RemedyButton';
+import type { StepProps } from './StepPage';
+import { remediesFor, STOPS } from './stops';
 
 const BLOCKER_ICONS = {
   balance: 'cash-outline',
@@ -49,15 +52,20 @@ function waitEndOf({ until, opensAt = until }: Problem) {
   return typeof opensAt === 'string' && roundToNearestMinutes(opensAt, { roundingMethod: 'ceil' });
 }
 
+interface StopPageProps extends StepProps {
+  stop: Stop;
+}
+
 /** Why the flow cannot go on as it is, and what to do about it. */
-export function StopPage({ flow, stop }: StopProps) {
+export function StopPage({ flow, stop }: StopPageProps) {
   const { t } = useTranslation();
   const { name, problem } = stop;
+  const [likeliest = 'back', ...others] = remediesFor(name, flow.purpose, useSignedIn());
   return (
     <Screen
       title={t(`membership.acts.${flow.purpose}.title`)}
       onBack={flow.back}
-      footer={<Remedies flow={flow} stop={stop} />}>
+      footer={<RemedyButton variant="main" flow={flow} stop={stop} remedy={likeliest} />}>
       <View className="grow justify-center gap-4">
         <Prompt
           emblem={STOPS[name]}
@@ -66,6 +74,11 @@ export function StopPage({ flow, stop }: StopProps) {
         />
         {name === 'mismatch' && <MismatchAdvice {...problem} />}
         {name === 'cannotClose' && <ClosingBlockers {...problem} />}
+      </View>
+      <View className="-mb-6 gap-2">
+        {others.map((remedy) => (
+          <RemedyButton key={remedy} variant="outline" flow={flow} stop={stop} remedy={remedy} />
+        ))}
       </View>
     </Screen>
   );

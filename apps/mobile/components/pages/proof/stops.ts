@@ -1,4 +1,4 @@
-import type { LinePurpose } from '@wallet/contract';
+import type { LinePurpose, Purpose } from '@wallet/contract';
 
 import type { IconName } from '@/components/shared/Icon';
 import type { StopName } from '@/lib/proof-stops';
@@ -31,3 +31,11 @@ export const STOPS: Record<StopName, StopLook> = {
   pinLocked: { icon: 'lock-closed', tone: 'danger', remedies: ['reset_pin', 'reset_both'] },
   cannotClose: { icon: 'wallet-outline', tone: 'caution', remedies: ['back', 'support'] },
 };
+
+const FOR_GUESTS: Remedy[] = ['logIn', 'join'];
+
+/** The next steps that are open to this person. */
+export const remediesFor = (stop: StopName, purpose: Purpose, signedIn: boolean): Remedy[] =>
+  STOPS[stop].remedies.filter(
+    (remedy) => remedy !== purpose && !(signedIn && FOR_GUESTS.includes(remedy))
+  );
