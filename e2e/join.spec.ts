@@ -94,7 +94,7 @@ test('the number can be corrected, an old code replaced and a whole text pasted'
   await app.button('Edit number').click();
   await app.field('Mobile number').fill(line.phone);
   await steps.next();
-  await expect(app.text(`Sent to ${formatPhone(line.phone)}.`)).toBeVisible();
+  await expect(app.text(`We texted it to ${formatPhone(line.phone)}.`)).toBeVisible();
   await expect(app.button(/New code in \d+ s/)).toBeDisabled();
 
   const stale = await steps.awaitedCode(line);
