@@ -62,6 +62,7 @@ export async function addCrowd(
         if (balance === 0) return;
         const amount = won(balance);
         const topup = recordTransaction(step, { memberId: id, type: 'topup', amount });
+        step.insert('approvedCharges', { transactionId: topup.id, reportedAt: step.now });
         reserveRoom(step, member, amount);
         load(step, member, { amount, causeId: topup.id });
       },

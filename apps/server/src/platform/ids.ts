@@ -1,9 +1,10 @@
 import { hash, randomBytes } from 'node:crypto';
 
-import { v5, v7 } from 'uuid';
+import { v5 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 
 /** Ordered by time, so that indexes grow at one end and lists can page by id. */
-export const newId = (): string => v7();
+export const newId = (): string => uuidv7();
 
 /** The same id for the same name within a scope, for work that must happen once. */
 export const derivedId = (scopeId: string, name: string): string => v5(name, scopeId);

@@ -33,8 +33,8 @@ export async function commitBatch<Item extends KeyedCommand>(
     const decided = await lockAndDecide(platform, connection, batch);
     const writes = decided.map(([, { changes }]) => changes.flatMap((kept) => kept.writes));
     await allFinished(
-      mergeWrites(platform.bulkSql, writes).map(async ({ sql, rows }) =>
-        connection.query(sql, [JSON.stringify([...rows.values()])])
+      mergeWrites(platform.bulkSql, writes).map(async ({ statement, rows }) =>
+        connection.query(statement.sql, [JSON.stringify(rows)])
       )
     );
     await connection.query('commit').catch((cause: unknown) => {

@@ -1,85 +1,148 @@
 import type { Queryable } from './driver';
 
-/** What a statement does to many rows of one table, by the camelCase names that code uses. */
-export interface BulkShape {
-  verb: 'select' | 'insert' | 'update' | 'delete';
+export type Verb = 'select' | 'insert' | 'update' | 'delete';
+
+/** One row's part in a statement, by the camelCase names that code uses. */
+export interface RowAct {
+  verb: Verb;
   table: string;
-  /** The columns that pick a row. */
-  where: string[];
+  /** The columns that pick the row. */
+  where?: object;
   /** The columns to write. */
-  set: string[];
+  values?: object;
 }
 
-interface Column {
-  table: string;
+export interface Column {
+  field: string;
   name: string;
   type: string;
 }
 
+interface StoredTable {
+  name: string;
+  columns: Column[];
+  statements: BulkStatement[];
+}
+
+/** Does one thing to any number of rows, which it takes as a single JSON parameter. */
+export interface BulkStatement {
+  verb: Verb;
+  where: Column[];
+  set: Column[];
+  sql: string;
+  /** The table's fields that JSON carries as text, and code knows as dates. */
+  instants: string[];
+}
+
 const camelCase = (name: string) => name.replace(/_(.)/g, (_, next: string) => next.toUpperCase());
 
-/** Writes statements that take all their rows as one JSON array, so the text suits any count. */
+/** Knows the tables, and writes one statement for each shape of row that code reads or writes. */
 export class BulkSql {
-  readonly #tables = new Map<string, Map<string, Column>>();
-  readonly #written = new Map<string, string>();
+  private constructor(private readonly tables: Map<string, StoredTable>) {}
 
   static async describe(database: Queryable): Promise<BulkSql> {
-    const { rows } = await database.query<Column>(`
-      select relname as "table", attname as name, format_type(atttypid, atttypmod) as type
+    const { rows } = await database.query<{ name: string; types: Record<string, string> }>(`
+      select relname as name,
+        json_object_agg(attname, format_type(atttypid, atttypmod) order by attnum) as types
       from pg_class join pg_attribute on attrelid = pg_class.oid
       where relnamespace = current_schema()::regnamespace and relkind = 'r'
         and attnum > 0 and not attisdropped
-      order by attnum`);
-    return new BulkSql(rows);
+      group by relname`);
+    const tables = rows.map(({ name, types }): [string, StoredTable] => {
+      const columns = Object.entries(types).map(([name, type]) => ({
+        field: camelCase(name),
+        name,
+        type,
+      }));
+      return [camelCase(name), { name, columns, statements: [] }];
+    });
+    return new BulkSql(new Map(tables));
   }
 
-  private constructor(columns: Column[]) {
-    for (const column of columns) {
-      const table = camelCase(column.table);
-      const known = this.#tables.get(table) ?? new Map<string, Column>();
-      this.#tables.set(table, known.set(camelCase(column.name), column));
+  statementFor({ verb, table, where = {}, values = {} }: RowAct): BulkStatement {
+    const stored = this.tables.get(table);
+    if (!stored) throw new Error(`There is no table ${table}`);
+    const whereFields = Object.keys(where);
+    const setFields = definedKeys(values);
+    const known = stored.statements.find(
+      (statement) =>
+        statement.verb === verb &&
+        namesFields(statement.where, whereFields) &&
+        namesFields(statement.set, setFields)
+    );
+    return known ?? addStatement(stored, verb, whereFields, setFields);
+  }
+}
+
+function definedKeys(values: object): string[] {
+  const keys = [];
+  for (const key in values) if (values[key as keyof object] !== undefined) keys.push(key);
+  return keys;
+}
+
+const namesFields = (columns: Column[], fields: string[]) =>
+  columns.length === fields.length && columns.every(({ field }, at) => field === fields[at]);
+
+function addStatement(table: StoredTable, verb: Verb, whereFields: string[], setFields: string[]) {
+  function columnOf(field: string): Column {
+    const column = table.columns.find((stored) => stored.field === field);
+    if (!column) throw new Error(`${table.name} has no column for ${field}`);
+    return column;
+  }
+  const [where, set] = [whereFields.map(columnOf), setFields.map(columnOf)];
+  const instants = table.columns
+    .filter(({ type }) => type.startsWith('timestamp'))
+    .map(({ field }) => field);
+  const statement = { verb, where, set, instants, sql: writeSql(table, verb, where, set) };
+  table.statements.push(statement);
+  return statement;
+}
+
+function writeSql(table: StoredTable, verb: Verb, where: Column[], set: Column[]): string {
+  const rows = 'jsonb_array_elements($1::text::jsonb) with ordinality given (cells, place)';
+  const cell = ({ type }: Column, at: number) => `(given.cells ->> ${at})::${type}`;
+  const match = where
+    .map((column, at) => `stored."${column.name}" = ${cell(column, at)}`)
+    .join(' and ');
+  const target = `"${table.name}" as stored`;
+
+  switch (verb) {
+    case 'select': {
+      const fields = table.columns.map(({ name, field }) => `stored."${name}" as "${field}"`);
+      const one = `select ${fields.join()} from ${target} where ${match} limit 1`;
+      const each = `select (select row_to_json(found) from (${one}) found) from ${rows} order by given.place`;
+      return `select array_to_json(array(${each})) as found`;
     }
-  }
-
-  for(shape: BulkShape): string {
-    const name = `${shape.verb} ${shape.table} ${shape.where.join()} ${shape.set.join()}`;
-    let sql = this.#written.get(name);
-    if (!sql) this.#written.set(name, (sql = this.#write(shape)));
-    return sql;
-  }
-
-  #write({ verb, table, where, set }: BulkShape): string {
-    const columns = this.#tables.get(table) ?? new Map<string, Column>();
-    const column = (field = '') => {
-      const found = columns.get(field);
-      if (!found) throw new Error(`There is no column ${table}.${field}`);
-      return found;
-    };
-    const list = (fields: string[], write: (field: string, column: Column) => string, by = ', ') =>
-      fields.map((field) => write(field, column(field))).join(by);
-
-    const given = [...where, ...set];
-    const target = `"${column(given[0]).table}"`;
-    const rows = `rows from (json_to_recordset($1::text::json) as (${list(given, (field, { type }) => `"${field}" ${type}`)}))`;
-    const match = list(where, (field, { name }) => `stored."${name}" = given."${field}"`, ' and ');
-
-    switch (verb) {
-      case 'select':
-        return `
-          select given.ordinality::int as "#", found.* from ${rows} with ordinality given, lateral (
-            select ${list([...columns.keys()], (field, { name }) => `stored."${name}" as "${field}"`)}
-            from ${target} stored where ${match} limit 1
-          ) found`;
-      case 'insert':
-        return `
-          insert into ${target} (${list(set, (_, { name }) => `"${name}"`)})
-          select * from ${rows} given`;
-      case 'update':
-        return `
-          update ${target} stored set ${list(set, (field, { name }) => `"${name}" = given."${field}"`)}
-          from ${rows} given where ${match}`;
-      case 'delete':
-        return `delete from ${target} stored using ${rows} given where ${match}`;
+    case 'insert': {
+      const names = set.map(({ name }) => `"${name}"`);
+      return `insert into ${target} (${names.join()}) select ${set.map(cell).join()} from ${rows}`;
     }
+    case 'update': {
+      const changes = set.map(
+        (column, at) => `"${column.name}" = ${cell(column, where.length + at)}`
+      );
+      return `update ${target} set ${changes.join()} from ${rows} where ${match}`;
+    }
+    case 'delete':
+      return `delete from ${target} using ${rows} where ${match}`;
   }
+}
+
+/** A row as its statement takes it: the cells that pick it, then those to write. */
+export function cellsOf({ where, set }: BulkStatement, act: Pick<RowAct, 'where' | 'values'>) {
+  const cells = [];
+  for (const column of where) cells.push(cellOf(column, act.where));
+  for (const column of set) cells.push(cellOf(column, act.values));
+  return cells;
+}
+
+// A batch writes its one `now` into nearly every row, and spelling a date out is slow.
+const spelledDates = new WeakMap<Date, string>();
+
+function cellOf({ field, type }: Column, row: object = {}): unknown {
+  const value: unknown = row[field as keyof object] ?? null;
+  if (type === 'json' && value !== null) return JSON.stringify(value);
+  if (!(value instanceof Date)) return value;
+  if (!spelledDates.has(value)) spelledDates.set(value, value.toISOString());
+  return spelledDates.get(value);
 }

@@ -1,6 +1,6 @@
 import DataLoader from 'dataloader';
 
-import type { BulkSql } from './bulk-sql';
+import { cellsOf, type BulkSql, type BulkStatement } from './bulk-sql';
 import type { Queryable } from './driver';
 import type { Row, Table } from './tables';
 
@@ -10,29 +10,37 @@ export type Where<T extends Table> = { [Column in keyof Row<T>]?: NonNullable<Ro
 /** Reads one row by indexed columns. Look-ups of one shape made together share one query. */
 export type Find = <T extends Table>(table: T, where: Where<T>) => Promise<Row<T> | undefined>;
 
+type JsonRow = Record<string, unknown>;
+
 /** `gather` says when to stop collecting look-ups; by default, once the current task is done. */
 export function createFinder(
   database: Queryable,
   bulkSql: BulkSql,
   gather?: (send: () => void) => void
 ): Find {
-  const loaders = new Map<string, DataLoader<object, object | undefined>>();
+  const loaders = new Map<BulkStatement, DataLoader<unknown[], JsonRow | undefined>>();
 
-  function createLoader(sql: string) {
-    async function findAll(wheres: readonly object[]) {
-      const { rows } = await database.query<{ '#': number }>(sql, [JSON.stringify(wheres)]);
-      const found = new Array<object | undefined>(wheres.length).fill(undefined);
-      for (const { '#': position, ...row } of rows) found[position - 1] = row;
-      return found;
+  function createLoader(statement: BulkStatement) {
+    async function findAll(sought: readonly unknown[][]) {
+      const { rows } = await database.query<{ found: (JsonRow | null)[] }>(statement.sql, [
+        JSON.stringify(sought),
+      ]);
+      return (rows[0]?.found ?? []).map((row) => (row ? withDates(row, statement) : undefined));
     }
     const loader = new DataLoader(findAll, { cache: false, batchScheduleFn: gather });
-    loaders.set(sql, loader);
+    loaders.set(statement, loader);
     return loader;
   }
 
   return <T extends Table>(table: T, where: Where<T>) => {
-    const sql = bulkSql.for({ verb: 'select', table, where: Object.keys(where), set: [] });
-    const loader = loaders.get(sql) ?? createLoader(sql);
-    return loader.load(where) as Promise<Row<T> | undefined>;
+    const act = { verb: 'select', table, where } as const;
+    const statement = bulkSql.statementFor(act);
+    const loader = loaders.get(statement) ?? createLoader(statement);
+    return loader.load(cellsOf(statement, act)) as Promise<Row<T> | undefined>;
   };
+}
+
+function withDates(row: JsonRow, { instants }: BulkStatement): JsonRow {
+  for (const field of instants) row[field] &&= new Date(row[field] as string);
+  return row;
 }

@@ -1,9 +1,13 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { BulkSql } from './bulk-sql';
 import { mergeWrites } from './merge-writes';
 
-const bulkSql = { for: (shape) => JSON.stringify(shape) };
+const types = { id: 'text', left: 'integer', right: 'integer' };
+const bulkSql = await BulkSql.describe({
+  query: async () => ({ rows: ['parents', 'children'].map((name) => ({ name, types })) }),
+});
 
 /** Applies one row of a statement to a plain map of rows. */
 function apply(store, verb, table, { id, ...values }) {
@@ -41,9 +45,13 @@ test('merged writes leave what the same writes would, made one at a time', () =>
         apply(oneByOne, verb, table, { ...where, ...values });
       }
       const merged = new Map();
-      for (const { sql, rows } of mergeWrites(bulkSql, lists)) {
-        const { verb, table } = JSON.parse(sql);
-        for (const row of rows.values()) apply(merged, verb, table, row);
+      for (const { statement, rows } of mergeWrites(bulkSql, lists)) {
+        const { verb, sql, where, set } = statement;
+        const [table] = /parents|children/.exec(sql);
+        for (const cells of rows) {
+          const row = [...where, ...set].map(({ field }, at) => [field, cells[at]]);
+          apply(merged, verb, table, Object.fromEntries(row));
+        }
       }
       expect(merged).toEqual(oneByOne);
     }),
@@ -57,5 +65,14 @@ test('like commands cost no more statements than one of them', () => {
     { verb: 'insert', table: 'children', values: { id } },
   ];
   const statements = mergeWrites(bulkSql, [1, 2, 3].map(command));
-  expect(statements.map(({ rows }) => rows.size)).toEqual([3, 3]);
+  expect(statements.map(({ rows }) => rows.length)).toEqual([3, 3]);
+});
+
+test('commands that differ in one write share their other statements', () => {
+  const command = (id, first) => [first, { verb: 'insert', table: 'children', values: { id } }];
+  const statements = mergeWrites(bulkSql, [
+    command(1, { verb: 'update', table: 'parents', where: { id: 1 }, values: { left: 1 } }),
+    command(2, { verb: 'insert', table: 'parents', values: { id: 2 } }),
+  ]);
+  expect(statements.map(({ rows }) => rows.length)).toEqual([1, 1, 2]);
 });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Writable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import pg from 'pg';
@@ -53,10 +54,12 @@ export function openPostgres(
   async function connect(): Promise<Connection> {
     const client = await pool.connect().catch(rethrow);
     return {
-      query: <Row>(text: string, values: readonly unknown[] = []) =>
-        client
+      query<Row>(text: string, values: readonly unknown[] = []) {
+        sendWithOthersOfThisTask(client.connection.stream);
+        return client
           .query<Row & pg.QueryResultRow>({ name: statementName(text), text, values: [...values] })
-          .then(({ rows, rowCount }) => ({ rows, affectedRows: rowCount ?? 0 }), rethrow),
+          .then(({ rows, rowCount }) => ({ rows, affectedRows: rowCount ?? 0 }), rethrow);
+      },
       release: (options) => client.release(options?.discard),
     };
   }
@@ -117,6 +120,13 @@ async function keepListening(
   } catch {
     end();
   }
+}
+
+/** Queries made together then cost one system call, and wake the database once. */
+function sendWithOthersOfThisTask(socket: Writable): void {
+  if (socket.writableCorked) return;
+  socket.cork();
+  process.nextTick(() => socket.uncork());
 }
 
 const statementNames = new Map<string, string>();
