@@ -26,28 +26,21 @@ export function StepPage({ flow, badge, footer, children, ...prompt }: StepPageP
   const { purpose, progress, restartedBy } = flow;
   const cause = restartedBy?.cause === 'wrong_codes' ? 'wrongCodes' : 'expired';
   return (
-    <Screen
-      title={t(`membership.acts.${purpose}.title`)}
-      onBack={flow.back}
-      actions={
-        progress && (
-          <AppText aria-hidden figures weight="semibold" colour="brand" className="pr-2">
-            {progress.place}/{progress.total}
-          </AppText>
-        )
-      }
-      toolbar={
-        progress && (
-          <View className="px-6 pb-3">
+    <Screen title={t(`membership.acts.${purpose}.title`)} onBack={flow.back} footer={footer}>
+      {progress && (
+        <View className="-mt-2 flex-row items-center gap-3">
+          <View className="flex-1">
             <ProgressBar
               label={t('membership.progress', progress)}
               value={progress.place}
               max={progress.total}
             />
           </View>
-        )
-      }
-      footer={footer}>
+          <AppText aria-hidden figures weight="semibold" colour="brand">
+            {progress.place}/{progress.total}
+          </AppText>
+        </View>
+      )}
       <Banner tone="danger" message={restartedBy && t(`membership.restarted.${cause}`)} />
       {badge}
       <Prompt {...prompt} />
