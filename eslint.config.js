@@ -67,6 +67,7 @@ export default defineConfig(
     files: ['**/*.{js,ts}'],
     ignores: [`${APP}/**`],
     extends: [js.configs.recommended, typescript.configs.recommended],
+    languageOptions: { globals: { console: 'readonly', process: 'readonly' } },
     plugins: { import: imports },
     settings: { 'import/resolver': { node: { extensions: ['.ts'] } } },
     rules: {
