@@ -8,7 +8,7 @@ interface MoneySheetProps extends MoneyConfirmProps {
   title: string;
   /** A first step in the same sheet, such as the amount. While given, the sheet is open. */
   form?: ReactNode;
-  /** The form step's last button, when it is not "Cancel". */
+  /** The last button, where "Cancel" would mislead. */
   closeLabel?: string;
   onClose?: () => void;
 }
@@ -28,7 +28,7 @@ export function MoneySheet({ title, form, closeLabel, onClose, ...confirm }: Mon
       open={active || Boolean(form)}
       title={title}
       busy={busy}
-      closeLabel={active ? leaveLabel : closeLabel}
+      closeLabel={closeLabel ?? (active ? leaveLabel : undefined)}
       onBack={form && active ? dismiss : undefined}
       onClose={close}>
       {active ? <MoneyConfirm {...confirm} /> : form}

@@ -95,6 +95,8 @@ export const transfer: typeof korean = {
     title: 'Receipt',
     from: 'From',
     to: 'To',
+    askedBy: 'Requested by',
+    askedOf: 'Requested from',
     number: 'Mobile number',
     createdAt: 'Sent',
     expiresAt: 'Open until',

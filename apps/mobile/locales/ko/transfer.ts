@@ -97,6 +97,8 @@ export const transfer = {
     title: '상세 내역',
     from: '보낸 분',
     to: '받는 분',
+    askedBy: '요청한 분',
+    askedOf: '요청받은 분',
     number: '휴대폰 번호',
     createdAt: '보낸 시각',
     expiresAt: '기한',

@@ -1,5 +1,6 @@
 import type { Counterpart, Message } from '@wallet/contract';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
@@ -7,6 +8,7 @@ import { useCardClock } from '@/hooks/chat/use-card-clock';
 import type { Answer, CardSheetState } from '@/hooks/chat/use-card-sheet';
 import { useRequestEnding } from '@/hooks/chat/use-request-ending';
 import type { MoneyPhase } from '@/hooks/money/use-money-action';
+import { useSecondTapGuard } from '@/hooks/shared/use-second-tap-guard';
 import { actWord, cardOutcome, cardState, cardStateLabel } from '@/lib/chat/card-words';
 import { explain } from '@/lib/explain';
 
@@ -42,6 +44,7 @@ interface AnswerButtonProps {
 export function AnswerButton({ card, act, sheet }: AnswerButtonProps) {
   const { t } = useTranslation();
   const ending = useRequestEnding(card, sheet);
+  const guard = useSecondTapGuard(act);
   if (card.moneyStatus !== 'pending') return null;
 
   const label = t(`transfer.acts.${actWord(card, act)}`);
@@ -55,9 +58,9 @@ export function AnswerButton({ card, act, sheet }: AnswerButtonProps) {
     );
   }
   return (
-    <>
+    <View className="gap-4" style={guard}>
       <Banner tone="danger" message={ending.isError ? explain(ending.error) : null} />
       <Button variant="destructive" label={label} busy={ending.isPending} onPress={ending.mutate} />
-    </>
+    </View>
   );
 }

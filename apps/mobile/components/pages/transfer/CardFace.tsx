@@ -80,7 +80,7 @@ export function CardFace({ card }: CardFaceProps) {
       </View>
 
       {card.text ? (
-        <View className="overflow-hidden rounded-control bg-canvas px-3 py-2">
+        <View className="overflow-hidden border-l-2 border-edge pl-2.5">
           <AppText>{card.text}</AppText>
         </View>
       ) : null}

@@ -16,8 +16,10 @@ import { CardFace } from './CardFace';
 function Particulars({ card, counterpart }: { card: Message; counterpart: Counterpart }) {
   const { t } = useTranslation();
   const moment = (instant: string | null) => instant && dateText(instant, 'moment');
+  const asks = card.kind === 'request' || card.kind === 'split';
+  const [sender, recipient] = asks ? (['askedBy', 'askedOf'] as const) : (['from', 'to'] as const);
   const facts = [
-    [card.mine ? 'to' : 'from', counterpart.name ?? t('chat.people.non_member')],
+    [card.mine ? recipient : sender, counterpart.name ?? t('chat.people.non_member')],
     ['number', counterpart.phoneLabel],
     ['createdAt', moment(card.createdAt)],
     [card.settledAt ? 'settledAt' : 'expiresAt', moment(card.settledAt ?? card.expiresAt)],

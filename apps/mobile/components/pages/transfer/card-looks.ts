@@ -3,10 +3,10 @@ import type { cardFlavour } from '@/lib/chat/card-words';
 import type { Tone } from '@/theme/tones';
 
 export const CARD_LOOKS: Record<ReturnType<typeof cardFlavour>, { icon: IconName; tone: Tone }> = {
-  money: { icon: 'paper-plane', tone: 'brand' },
-  allowance: { icon: 'calendar', tone: 'brand' },
-  request: { icon: 'receipt', tone: 'accent' },
-  split: { icon: 'pie-chart', tone: 'accent' },
-  drawn: { icon: 'dice', tone: 'accent' },
-  draw: { icon: 'dice', tone: 'caution' },
+  money: { icon: 'paper-plane-outline', tone: 'brand' },
+  allowance: { icon: 'calendar-outline', tone: 'brand' },
+  request: { icon: 'receipt-outline', tone: 'accent' },
+  split: { icon: 'pie-chart-outline', tone: 'accent' },
+  drawn: { icon: 'dice-outline', tone: 'accent' },
+  draw: { icon: 'dice-outline', tone: 'caution' },
 };
