@@ -8,7 +8,10 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-jest.mock('expo-contacts', () => ({}));
+jest.mock('expo-contacts', () => ({
+  requestPermissionsAsync: jest.fn(),
+  Contact: { presentPicker: jest.fn() },
+}));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));

@@ -1,19 +1,17 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import * as ScreenCapture from 'expo-screen-capture';
-import * as SecureStore from 'expo-secure-store';
 import { Modal, Platform } from 'react-native';
 
 import { recordCrash } from '@/lib/crashlytics';
-import { useSession } from '@/lib/session';
 
+import { APP, open, press, settle } from './app';
 import { refuseWith, server, SOME_ID } from './server';
 
 jest.mock('@/lib/crashlytics');
 
-const APP = path.join(__dirname, '../app');
 const PARAMS = { id: SOME_ID, purpose: 'join' };
 
 const routeFiles = fs
@@ -26,24 +24,6 @@ const addressOf = (file) =>
     /\[(\w+)\]/g,
     (_, name) => PARAMS[name]
   );
-
-/** Lets replies arrive, and then those to the calls that the first ones led to. */
-async function settle() {
-  for (let round = 0; round < 4; round++) await act(() => jest.advanceTimersByTimeAsync(20));
-}
-
-async function open(address, { signedIn = true } = {}) {
-  useSession.setState({}, true);
-  SecureStore.getItemAsync.mockResolvedValue(signedIn ? 'token' : null);
-  const app = renderRouter(APP, { initialUrl: address });
-  await settle();
-  return app;
-}
-
-async function press(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await settle();
-}
 
 test.each(routeFiles)('%s mounts', async (file) => {
   const app = await open(addressOf(file), { signedIn: file.startsWith('(member)') });
