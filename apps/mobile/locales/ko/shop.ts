@@ -8,7 +8,7 @@ export const shop = {
   emptyHint: '새 쿠폰과 상품권이 들어오면 여기에 보여요.',
   saving: '{{percent}}% 할인',
   detail: '상품 정보',
-  faceValue: '사용 금액',
+  faceValue: '사용 가능 금액',
   validity: '유효 기간',
   validDays_one: '구매 후 {{count}}일',
   validDays_other: '구매 후 {{count}}일',

@@ -28,20 +28,17 @@ function AllowanceCard(allowance: Allowance) {
       <Touchable onPress={() => openAllowance(id)} className="pt-1">
         <RecipientRow
           allowance={allowance}
-          trailing={
-            <AppText figures variant="title" colour="brand">
-              {wonText(amount)}
-            </AppText>
-          }
+          trailing={<Icon name="chevron-forward" size={18} colour="muted" />}
         />
-        <View className="mx-4 flex-row items-center justify-between gap-2 border-t border-line py-3">
+        <View className="mx-4 flex-row flex-wrap items-center justify-between gap-2 border-t border-line py-3">
+          <AppText figures variant="title" colour="brand">
+            {wonText(amount)}
+          </AppText>
           <Chip
             tone={retrying ? 'caution' : 'brand'}
             icon={retrying ? 'warning' : 'time-outline'}
             label={t(retrying ? 'allowance.retryOn' : 'allowance.nextOn', { nextRun })}
-            className="shrink"
           />
-          <Icon name="chevron-forward" size={18} colour="muted" />
         </View>
       </Touchable>
     </Card>

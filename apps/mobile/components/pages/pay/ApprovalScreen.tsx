@@ -1,6 +1,7 @@
 import type { PaymentReceipt } from '@wallet/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
@@ -24,20 +25,6 @@ const lineOf = (receipt: PaymentReceipt): ShownLine => ({
   createdAt: serverNow().toISOString(),
 });
 
-function PointsCardPrompt() {
-  const { t } = useTranslation();
-  const linkedSince = Boolean(usePointsCard().data?.last4);
-  if (linkedSince) return null;
-  return (
-    <Banner
-      tone="accent"
-      icon="star"
-      message={t('pay.points.prompt')}
-      action={{ label: t('pay.points.link'), onPress: () => router.push('/points-card') }}
-    />
-  );
-}
-
 interface ApprovalScreenProps {
   receipt: PaymentReceipt;
   onClose: () => void;
@@ -47,18 +34,35 @@ export function ApprovalScreen({ receipt, onClose }: ApprovalScreenProps) {
   const { t } = useTranslation();
   const line = useTransaction(receipt.transactionId).data ?? lineOf(receipt);
   const wallet = useWallet();
+  const linkedSince = Boolean(usePointsCard().data?.last4);
+  const offersCard = receipt.suggestPointsCard && !linkedSince;
   return (
     <Screen
       tab
       title={t('tabs.pay')}
       gutter="list"
-      footer={<Button label={t('common.done')} onPress={onClose} />}>
-      <TransactionReceipt line={line}>
-        {wallet.isSuccess && wallet.isFetchedAfterMount && (
-          <SummaryRow label={t('common.balance')} value={wonText(wallet.data.balance)} />
-        )}
-      </TransactionReceipt>
-      {receipt.suggestPointsCard && <PointsCardPrompt />}
+      footer={
+        <View className="flex-row flex-wrap gap-2">
+          {offersCard && (
+            <Button
+              variant="outline"
+              label={t('pay.points.link')}
+              onPress={() => router.push('/points-card')}
+              className="max-w-full grow"
+            />
+          )}
+          <Button label={t('common.done')} onPress={onClose} className="grow" />
+        </View>
+      }>
+      {/* With no button in it, a keyboard could not otherwise scroll it. */}
+      <View tabIndex={0}>
+        <TransactionReceipt line={line}>
+          {wallet.isSuccess && wallet.isFetchedAfterMount && (
+            <SummaryRow label={t('common.balance')} value={wonText(wallet.data.balance)} />
+          )}
+        </TransactionReceipt>
+      </View>
+      {offersCard && <Banner tone="accent" icon="star" message={t('pay.points.prompt')} />}
     </Screen>
   );
 }

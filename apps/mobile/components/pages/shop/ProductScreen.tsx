@@ -20,7 +20,7 @@ import { SavingChip } from './SavingChip';
 function ProductTerms(product: CouponProduct) {
   const { t } = useTranslation();
   return (
-    <Card className="gap-4">
+    <Card tabIndex={0} className="gap-4">
       <View className="items-center gap-2 pb-2 pt-4">
         <IconCircle tile name="gift-outline" tone="accent" size={72} />
         <AppText variant="row" heading={2} className="mt-2 text-center">

@@ -57,9 +57,11 @@ export function ShopScreen() {
       <PagedList
         query={useCatalogue()}
         header={
-          <AppText heading={2} weight="semibold" colour="muted" className="px-2 pb-2">
-            {t('shop.catalogue')}
-          </AppText>
+          <View className="px-2 pb-2">
+            <AppText heading={2} weight="semibold" colour="muted">
+              {t('shop.catalogue')}
+            </AppText>
+          </View>
         }
         renderItem={(product) => <ProductCard {...product} />}
         empty={

@@ -20,14 +20,13 @@ import { WaySwitch } from './WaySwitch';
 function SplitFooter({ way, unassigned, problem, asked, review }: SplitForm) {
   const { t } = useTranslation();
   const blocked = useMoneyBlocked();
+  const gap =
+    way === 'custom' && unassigned !== 0
+      ? t(unassigned > 0 ? 'split.short' : 'split.over', { amount: Math.abs(unassigned) })
+      : undefined;
   return (
     <>
-      <Banner tone="danger" message={problem} />
-      {way === 'custom' && unassigned !== 0 && (
-        <AppText aria-live="polite" weight="semibold" colour="caution" className="text-center">
-          {t(unassigned > 0 ? 'split.short' : 'split.over', { amount: Math.abs(unassigned) })}
-        </AppText>
-      )}
+      <Banner tone={problem ? 'danger' : 'caution'} message={gap ?? problem} />
       <Button
         label={asked > 0 ? t('split.submit', { amount: asked }) : t('split.submitEmpty')}
         disabled={blocked}
