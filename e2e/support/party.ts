@@ -1,0 +1,18 @@
+import { formatPhone, type Phone } from '@wallet/contract';
+
+import type { App } from './app';
+import { inspect } from './phones';
+
+/** On the form of a split or a draw, adds these people by their numbers. */
+export async function chooseParty(app: App, people: { phone: Phone }[]) {
+  await app.button(app.t('split.party.choose')).click();
+  for (const { phone } of people) {
+    await app.field(app.t('chat.people.number')).fill(phone);
+    await app
+      .sheet()
+      .getByRole('checkbox', { name: formatPhone(phone) })
+      .click();
+  }
+  await inspect(app, 'party');
+  await app.button(app.t('common.done')).click();
+}
