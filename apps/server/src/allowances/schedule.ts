@@ -16,7 +16,7 @@ import type { AllowanceRow } from './tables';
 type Progress = Pick<AllowanceRow, 'nextRun' | 'retrying' | 'active'>;
 type Plan = Progress & Pick<AllowanceRow, 'schedule' | 'dayValue'>;
 
-export const runAllowance = defineJob<{ allowanceId: string }>('run-allowance');
+export const runAllowance = defineJob<{ allowanceId: string }>('run_allowance');
 
 /** An edit that leaves the timing as it was keeps the run, or the retry, that is coming. */
 export function plan(timing: AllowanceTiming, now: Date, earlier?: Plan): Plan {

@@ -19,7 +19,7 @@ const LINE_CHECK_LIFE_MS = 30 * DAY_MS;
 const RECENT_SIM_CHANGE_HOURS = 72;
 
 /** Membership tells the member. */
-export const announceNumberLoss = defineJob<{ memberId: string }>('announce-number-loss');
+export const announceNumberLoss = defineJob<{ memberId: string }>('announce_number_loss');
 
 type Asked = Pick<LineCheckRow, 'memberId' | 'phone' | 'purpose' | 'question'> &
   Partial<Pick<LineCheckRow, 'consentVersion'>>;

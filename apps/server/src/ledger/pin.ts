@@ -7,7 +7,7 @@ import { addLock, changeMember } from './members';
 import type { Member, Step } from './runner/step';
 
 /** Membership tells the member. */
-export const announcePinLock = defineJob<{ memberId: string }>('announce-pin-lock');
+export const announcePinLock = defineJob<{ memberId: string }>('announce_pin_lock');
 
 /** The only check of a PIN, so that one count covers every screen, session and recovery. */
 export function checkPin(step: Step, keyring: Keyring, member: Member, pin: string): void {

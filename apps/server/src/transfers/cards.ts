@@ -27,7 +27,7 @@ export interface LockedCard {
   pair: Pair;
 }
 
-export const expireCard = defineJob<{ cardId: string }>('expire-card');
+export const expireCard = defineJob<{ cardId: string }>('expire_card');
 
 export const isCard = (message?: MessageRow): message is Card => Boolean(message?.moneyStatus);
 

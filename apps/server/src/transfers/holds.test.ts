@@ -171,7 +171,7 @@ describe('a hold', () => {
 
   it('is expired from its deadline on, although the job is late', async () => {
     const { minsu, seoyeon, card } = await heldCard();
-    await chat.delayJobs('expire-card', 1);
+    await chat.delayJobs('expire_card', 1);
     await world.sandbox.advance(WEEK_SECONDS);
 
     expect(await balanceOf(minsu)).toBe(5000);

@@ -33,7 +33,7 @@ const WORDING: Record<Language, Record<'money' | 'request', Wording>> = {
 };
 
 /** Shows on a card, which is the subject, how far its text has got. */
-export const trackInvitation = defineJob<{ subjectId: string }>('track-invitation');
+export const trackInvitation = defineJob<{ subjectId: string }>('track_invitation');
 
 /** Tells a non-member of a card by text, and returns what the card keeps of that. */
 export function invite(

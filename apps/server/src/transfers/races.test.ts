@@ -32,7 +32,7 @@ async function expire(node, card) {
   const { runner, jobs } = node.services;
   await runner.run({
     keys: [],
-    decide: (step) => step.schedule({ kind: 'expire-card' }, { cardId: card.id }),
+    decide: (step) => step.schedule({ kind: 'expire_card' }, { cardId: card.id }),
   });
   await jobs.drain();
 }
