@@ -51,6 +51,23 @@ export function bearerOf(caller: Caller): { authorization: string } {
   return bearerOf('token' in caller ? caller.token : caller.key);
 }
 
+/** A call as it goes over the wire. */
+export function toHttp<Name extends RouteName>(name: Name, request: RouteRequest<Name> = {}) {
+  const route: Route = routes[name];
+  const { as, body, requestId = route.requestId && randomUUID() } = request;
+  return {
+    method: route.method,
+    path: API_PREFIX + pathOf(route, request),
+    headers: {
+      ...(as && bearerOf(as)),
+      ...(requestId && { [REQUEST_ID_HEADER]: requestId }),
+      ...(body !== undefined && { 'content-type': 'application/json' }),
+      ...request.headers,
+    },
+    body: JSON.stringify(body),
+  };
+}
+
 /** Calls the contract's routes by name, and holds every answer to the contract. */
 export function createRouteClient(url: string) {
   /** Resolves with the answer, whatever it is. */
@@ -58,20 +75,10 @@ export function createRouteClient(url: string) {
     name: Name,
     request: RouteRequest<Name> = {}
   ): Promise<RouteAnswer> {
-    const route: Route = routes[name];
-    const { as, body, requestId = route.requestId && randomUUID() } = request;
-    const response = await fetch(url + API_PREFIX + pathOf(route, request), {
-      method: route.method,
-      headers: {
-        ...(as && bearerOf(as)),
-        ...(requestId && { [REQUEST_ID_HEADER]: requestId }),
-        ...(body !== undefined && { 'content-type': 'application/json' }),
-        ...request.headers,
-      },
-      body: JSON.stringify(body),
-    });
+    const { path, ...init } = toHttp(name, request);
+    const response = await fetch(url + path, init);
     const { status, headers } = response;
-    if (response.ok && route === routes.streamEvents) {
+    if (response.ok && name === 'streamEvents') {
       await response.body?.cancel();
       return { status, headers, body: undefined };
     }
