@@ -1,14 +1,14 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import * as ScreenCapture from 'expo-screen-capture';
 import { Modal, Platform } from 'react-native';
 
 import { recordCrash } from '@/lib/crashlytics';
 
 import { APP, open, press, settle } from './app';
-import { refuseWith, server, SOME_ID } from './server';
+import { refuseWith, replyWith, server, SOME_ID } from './server';
 
 jest.mock('@/lib/crashlytics');
 
@@ -64,4 +64,32 @@ describe('the PIN sheet', () => {
     pressSystemBack();
     expect(slideAway).toHaveBeenCalled();
   });
+});
+
+test('a pay code stays hidden from capture after its PIN sheet has gone', async () => {
+  const expiresAt = '2999-01-01T00:00:00Z';
+  server.script('issuePayToken', replyWith({ id: SOME_ID, code: '1234'.repeat(5), expiresAt }));
+  await open('/pay');
+  await press('Show my code');
+  for (const digit of '281937') await press(digit);
+
+  expect(screen.getByLabelText('Pay barcode')).toBeOnTheScreen();
+  const lastCallOf = ({ mock }) => mock.invocationCallOrder.at(-1) ?? 0;
+  expect(lastCallOf(ScreenCapture.preventScreenCaptureAsync)).toBeGreaterThan(
+    lastCallOf(ScreenCapture.allowScreenCaptureAsync)
+  );
+});
+
+test("the phone's date picker gives an allowance the date that it is in Seoul", async () => {
+  await open('/allowance/new');
+  fireEvent.press(screen.getByRole('tab', { name: 'Once' }));
+  await press(/^Day to send/);
+  fireEvent(
+    screen.UNSAFE_getByType('DateTimePicker'),
+    'valueChange',
+    {},
+    new Date('2099-03-01T20:00:00Z')
+  );
+
+  expect(screen.getByRole('button', { name: 'Day to send, Mar 2, 2099' })).toBeOnTheScreen();
 });
