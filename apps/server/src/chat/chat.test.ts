@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { formatPhone, maskPhone } from '@wallet/contract';
-import { freshPhone } from '@wallet/testkit';
+import { freshPhone, seedThreads } from '@wallet/testkit';
 import { describe, expect, it } from 'vitest';
 
 import { DAY_SECONDS, times, useChat } from './testing';
@@ -237,6 +237,23 @@ describe('paging', () => {
     expect([...first.items, ...rest.items].map(({ id }) => id)).toEqual(
       threads.map(({ id }) => id)
     );
+  });
+
+  it('searches a thousand threads a page, and skips none at the edges', async () => {
+    const as = await member();
+    await seedThreads(world, as, 1101);
+    async function search(query, cursor) {
+      const { items, next } = await world.call('searchThreads', { as, body: { query, cursor } });
+      return { names: items.map(({ counterpart }) => counterpart.name), next };
+    }
+
+    for (const name of ['Friend 1002', 'Friend 1001']) {
+      expect((await search(name)).names).toEqual([name]);
+    }
+    expect((await search('Friend 102')).names.at(-1)).toBe('Friend 102');
+    const { names, next } = await search('Friend 101');
+    expect(names).not.toContain('Friend 101');
+    expect(await search('Friend 101', next)).toEqual({ names: ['Friend 101'], next: null });
   });
 
   it('refuses a malformed cursor', async () => {

@@ -6,13 +6,14 @@ import {
   type List,
   type Thread,
 } from '@wallet/contract';
+import { sql } from 'kysely';
 
-import { toPage } from '../platform/database/paging';
+import { PAGE_QUERY_ROWS, toPage } from '../platform/database/paging';
 import { selectRecentSides, showThreads } from './threads';
 import { toCounterpart, type Viewer } from './views';
 
-/** One page looks through this many threads, however few of them match. */
-const THREADS_SEARCHED_A_PAGE = 1000;
+/** A page looks through 1,000 threads at most, and reads the later ones only if it is not full. */
+const THREADS_SEARCHED_A_STEP = [100, 900];
 const HANGUL_VOWELS_AND_FINALS = /[\u1161-\u11FF]/g;
 
 /** Hangul is taken apart into letters, so a syllable that is still being typed matches. */
@@ -34,22 +35,36 @@ function matcherFor(query: string): (counterpart: Counterpart) => boolean {
   };
 }
 
+function readCounterparts(viewer: Viewer, cursor: string | undefined, count: number) {
+  const peer = viewer.db
+    .selectFrom('members')
+    .select(['name', 'phone', 'closedAt'])
+    .where('id', '=', sql.ref<string>('peerId'))
+    .limit(1);
+  return selectRecentSides(viewer, cursor)
+    .leftJoinLateral(peer.as('peer'), (join) => join.onTrue())
+    .selectAll('peer')
+    .limit(count)
+    .execute();
+}
+
 export async function searchThreads(
   viewer: Viewer,
   { query, cursor }: { query: string; cursor?: string }
 ): Promise<List<Thread>> {
-  const searched = await selectRecentSides(viewer, cursor)
-    .leftJoin('members', 'members.id', 'peerId')
-    .select(['name', 'phone', 'closedAt'])
-    .limit(THREADS_SEARCHED_A_PAGE)
-    .execute();
-
   const matches = matcherFor(query);
-  const found = searched.filter((side) => {
-    const { name, phone, closedAt } = side;
-    return matches(toCounterpart(side, name === null ? undefined : { name, phone, closedAt }));
-  });
+  const found = [];
+  let searchedUpTo = cursor;
+  for (const count of THREADS_SEARCHED_A_STEP) {
+    const searched = await readCounterparts(viewer, searchedUpTo, count);
+    for (const side of searched) {
+      const { name, phone, closedAt } = side;
+      const peer = name === null ? undefined : { name, phone, closedAt };
+      if (matches(toCounterpart(side, peer))) found.push(side);
+    }
+    searchedUpTo = searched[count - 1]?.lastMessageId;
+    if (!searchedUpTo || found.length >= PAGE_QUERY_ROWS) break;
+  }
   const { items, next } = toPage(found, (side) => side.lastMessageId);
-  const searchedUpTo = searched[THREADS_SEARCHED_A_PAGE - 1]?.lastMessageId ?? null;
-  return { items: await showThreads(viewer, items), next: next ?? searchedUpTo };
+  return { items: await showThreads(viewer, items), next: next ?? searchedUpTo ?? null };
 }

@@ -58,7 +58,9 @@ create table transactions (
   created_at timestamptz not null
 );
 -- History without a type filter merges the newest rows of each type, so one index serves it all.
-create index transactions_history on transactions (member_id, type, created_at, id);
+-- Its condition is always true, and keeps the planner from reading it whole to find one id.
+create index transactions_history on transactions (member_id, type, created_at, id)
+  where member_id is not null;
 create unique index transactions_one_refund on transactions (refund_of_id)
   where refund_of_id is not null;
 

@@ -17,7 +17,7 @@ create table line_checks (
   consent_version text,
   checked_at timestamptz not null
 );
-create index line_checks_member on line_checks (member_id, id);
+create index line_checks_member on line_checks (member_id, id) where member_id is not null;
 
 create table tries (
   bucket text collate "C" primary key,

@@ -20,7 +20,8 @@ create table thread_sides (
   primary key (thread_id, owner_id),
   check ((peer_id is null) <> (waiting_phone is null))
 );
-create unique index thread_sides_pair on thread_sides (peer_id, owner_id);
+create unique index thread_sides_pair on thread_sides (peer_id, owner_id)
+  where peer_id is not null;
 create unique index thread_sides_waiting on thread_sides (waiting_phone, owner_id)
   where waiting_phone is not null;
 create index thread_sides_recent on thread_sides (owner_id, last_message_id)

@@ -28,5 +28,6 @@ create trigger audit_trail_append_only before update or delete or truncate on au
 -- A name is stored as the carrier spells it, which a caller seldom knows.
 create function name_letters(name text) returns text language sql immutable
   return upper(translate(name, ' -.,·''’', ''));
-create index members_by_name on members (name_letters(name), id);
+-- The condition is always true, and keeps the planner from reading it whole to find one id.
+create index members_by_name on members (name_letters(name), id) where name is not null;
 `;

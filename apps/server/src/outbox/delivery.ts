@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 
 import type { TextReceipt } from '../gateways';
 import type { Key, Step } from '../ledger';
+import { alongIndex } from '../platform/database/along-index';
 import { newId } from '../platform/ids';
 import { findPartId } from './part-ids';
 import type { TextRow } from './tables';
@@ -29,7 +30,7 @@ export async function recordSending(step: Step, textId: string, partIds: string[
   const earlyReceipts = await step.db
     .selectFrom('textReceipts')
     .selectAll()
-    .where('phone', '=', text.phone)
+    .$call(alongIndex(sql.ref('phone'), text.phone))
     .where('createdAt', '>', after(step.now, -EARLY_RECEIPT_LIFE_MS))
     .orderBy('createdAt', 'desc')
     .limit(MAX_ROWS_PER_NUMBER)

@@ -3,6 +3,7 @@ import { html } from 'hono/html';
 import { sql } from 'kysely';
 
 import { readProfile } from '../../membership';
+import { alongIndex } from '../../platform/database/along-index';
 import { pageById } from '../../platform/database/page-by-id';
 import type { Db } from '../../platform/database/tables';
 import type { Services } from '../../services';
@@ -26,7 +27,8 @@ function membersMatching(db: Db, typed: string) {
   if (idField().required().isValidSync(sought)) return members.where('id', '=', sought);
 
   const phone = parsePhone(sought);
-  if (!phone.ok) return members.where(sql<boolean>`name_letters(name) = name_letters(${sought})`);
+  if (!phone.ok)
+    return members.$call(alongIndex(sql`name_letters(name)`, sql`name_letters(${sought})`));
   // This also finds those who have lost the number, or closed their wallet.
   const holders = db
     .selectFrom('verifiedLines')
