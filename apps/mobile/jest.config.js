@@ -1,7 +1,7 @@
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 
 const SHIPPED_UNCOMPILED =
-  'react-native|@react-native|expo|@expo|@gorhom|nativewind|standard-navigation';
+  'react-native|@react-native|expo|@expo|@gorhom|nativewind|jsbarcode|standard-navigation';
 
 const project = ({ watchPlugins: _, ...preset }) => ({
   ...preset,

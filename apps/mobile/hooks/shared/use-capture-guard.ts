@@ -35,6 +35,7 @@ export function useCaptureGuard(wanted = true): boolean {
     if (holders++ === 0) queueSwitch(true);
     void switching.then(() => setSettled(true));
     return () => {
+      setSettled(false);
       if (--holders === 0) queueSwitch(false);
     };
   }, [wanted]);

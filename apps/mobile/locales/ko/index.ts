@@ -1,3 +1,5 @@
+import type { FieldReason, RefusalCode } from '@wallet/contract';
+
 import { gatherTexts } from '../gather';
 import { allowance } from './allowance';
 import { chat } from './chat';
@@ -22,4 +24,4 @@ export const ko = gatherTexts(shared, {
   split,
   transfer,
   wallet,
-});
+}) satisfies { refusals: Record<RefusalCode, string>; reasons: Record<FieldReason, string> };
