@@ -43,6 +43,7 @@ export function stopFor(problem: Problem, purpose: Purpose): StopName | undefine
       return 'supportUnlocks';
     case 'wrong_pin':
       return problem.triesLeft === 0 ? 'pinLocked' : undefined;
+    case 'pin_spent':
     case 'locked':
       return 'pinLocked';
     case 'cannot_close':

@@ -69,6 +69,9 @@ function MoneyStep({ action, remedy }: MoneyConfirmProps) {
       return (
         <>
           <Banner tone="danger" message={refused} />
+          {action.refusal?.code === 'pin_spent' && (
+            <Button label={t('money.forgotPin')} onPress={resetPin} />
+          )}
           {remedy || <TopUpOffer action={action} />}
         </>
       );

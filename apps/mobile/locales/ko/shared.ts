@@ -92,6 +92,7 @@ export const shared = {
     overloaded: '지금 이용자가 많아요. 잠시 후 다시 시도해 주세요.',
     unavailable: '지금은 서비스를 이용할 수 없어요. 잠시 후 다시 시도해 주세요.',
     wrong_pin: 'PIN이 맞지 않아요. 남은 기회는 {{triesLeft}}번이에요.',
+    pin_spent: '5번 틀린 PIN은 더 이상 쓸 수 없어요. PIN을 재설정해 주세요.',
     locked: '지갑이 잠겨 있어요. 먼저 잠금을 풀어 주세요.',
     paused: '안전을 위해 {{until, dayTime}}까지 송금과 결제를 멈췄어요.',
     insufficient_balance: '잔액이 {{shortBy, won}} 부족해요.',

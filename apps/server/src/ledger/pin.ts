@@ -9,10 +9,15 @@ import type { Member, Step } from './runner/step';
 /** Membership tells the member. */
 export const announcePinLock = defineJob<{ memberId: string }>('announce_pin_lock');
 
+/** Nothing gives a PIN its tries back, or a thief could talk support into five more guesses. */
+export function requirePinTries({ pinFailCount, lockReasons }: Member): void {
+  if (pinFailCount >= MAX_WRONG_PINS) refuse(lockReasons.includes('pin') ? 'locked' : 'pin_spent');
+}
+
 /** The only check of a PIN, so that one count covers every screen, session and recovery. */
 export function checkPin(step: Step, keyring: Keyring, member: Member, pin: string): void {
   const kept = step.evenIfRefused;
-  if (member.pinFailCount >= MAX_WRONG_PINS) refuse('locked');
+  requirePinTries(member);
 
   if (keyring.matches(member.pinDigest, member.id, pin)) {
     if (member.pinFailCount > 0) changeMember(kept, member, { pinFailCount: 0 });

@@ -86,10 +86,15 @@ describe('lifting', () => {
     expect(await reasonsOf(member)).toEqual([]);
   });
 
-  it('gives the PIN its tries back when an operator lifts its lock', async () => {
+  it('by an operator gives a spent PIN no more tries, so it must still be reset', async () => {
     const member = await join(world);
     await spendPinTries(world, member);
     await asOperator(world, liftAsOperator, member, 'pin');
-    expect(await rowOf(member)).toMatchObject({ lockReasons: [], pinFailCount: 0 });
+    expect(await reasonsOf(member)).toEqual([]);
+
+    const showCode = (as, pin) => world.call('issuePayToken', { as, body: { pin } });
+    await expect(showCode(member, member.pin)).rejects.toMatchObject({ code: 'pin_spent' });
+    await expect(act('reset_password', member)).rejects.toMatchObject({ code: 'pin_spent' });
+    await showCode(await act('reset_pin', member), newPin);
   });
 });

@@ -1,6 +1,6 @@
 import type { LockReason } from '@wallet/contract';
 
-import { addLock, changeMember, liftLock, type Changes } from '../ledger';
+import { addLock, liftLock, type Changes } from '../ledger';
 import { noteSecurityChange } from './announcements';
 import { changeMembership, type Membership } from './membership';
 import { endSession, holdsSession } from './sessions';
@@ -24,6 +24,5 @@ export function unlockWallet(changes: Changes, membership: Membership, reason: L
   const { member } = membership;
   if (!member.lockReasons.includes(reason)) return;
   liftLock(changes, member, reason);
-  if (reason === 'pin') changeMember(changes, member, { pinFailCount: 0 });
   noteSecurityChange(changes, membership, 'lock_lifted');
 }

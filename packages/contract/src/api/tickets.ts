@@ -120,8 +120,8 @@ export type TryLimit = 'mismatches' | 'codes' | 'resend' | 'passwords' | 'addres
 
 /**
  * A refusal leaves the ticket at the same question. Beside these, a ticket can meet `rate_limited`,
- * `wrong_password`, `wrong_pin` (`triesLeft`) and `locked`: the act needs a PIN that has had its
- * five tries, or a session whose member is now locked.
+ * `wrong_password`, `wrong_pin` (`triesLeft`), `pin_spent` and `locked`: the act needs a PIN that
+ * has had its five tries, or a session whose member is now locked.
  */
 export const ticketRefusals = {
   /** One answer for any wrong field, and for a number that no carrier knows. Fact: `triesLeft`. */

@@ -61,6 +61,8 @@ export type LockReason = (typeof LOCK_REASONS)[number];
 
 export const walletRefusals = {
   wrong_pin: 403,
+  /** The PIN has had its five tries. An operator has lifted the lock, but it must still be reset. */
+  pin_spent: 403,
   locked: 403,
   paused: 403,
   insufficient_balance: 409,

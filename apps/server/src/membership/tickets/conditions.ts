@@ -1,6 +1,6 @@
 import { after, DAY_MS, PROOF_TABLE } from '@wallet/contract';
 
-import { requireActive, type Step } from '../../ledger';
+import { requireActive, requirePinTries, type Step } from '../../ledger';
 import { refuse } from '../../platform/refusal';
 import { requireClosable } from '../closing';
 import { loadMembership, type Membership } from '../membership';
@@ -31,7 +31,7 @@ export async function requirePossible(step: Step, ticket: TicketRow): Promise<vo
 
   const membership = await loadMembership(step, known(ticket.memberId));
   const { member } = membership;
-  if (next === 'pin' && member.lockReasons.includes('pin')) refuse('locked');
+  if (next === 'pin') requirePinTries(member);
   if (PROOF_TABLE[purpose].proofs.includes('permit')) requireOpenPermit(membership, step.now);
   if (purpose === 'unlock') requireOwnerMayUnlock(membership);
   if (purpose === 'close') await requireClosable(step, member);

@@ -30,7 +30,7 @@ const liftOf = (reason: LockReason): Act<MemberRow> => ({
   name: `lift_${reason}_lock`,
   title: `Lift the ${LOCK_NAMES[reason]}`,
   explanation:
-    'Be sure that the caller is the member: a thief has their phone, and may know their name and birth date. Any other lock stays.',
+    'Be sure that the caller is the member: a thief has their phone, and may know their name and birth date. Any other lock stays, and a PIN that has had its five tries must still be reset.',
   subject: aboutMember,
   appliesTo: (member) => isOpen(member) && member.lockReasons.includes(reason),
   decide: (step, { id }) => liftAsOperator(step, step.member(id), reason),
