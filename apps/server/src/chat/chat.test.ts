@@ -157,6 +157,7 @@ describe('names and numbers', () => {
     await ask(minsu, strangers[0], 1000);
     await lookUp(minsu, seoyeon);
     await world.sandbox.advance(DAY_SECONDS);
+    expect(await world.services.find('newNumbers', { memberId: minsu.id })).toBeUndefined();
     await lookUp(minsu, oneMore);
   });
 

@@ -33,7 +33,7 @@ export async function actToward<Result>(
     keys: guess.keys,
     async decide(step, member) {
       const { pair, newPhones } = await reach(step, member, guess);
-      if (newPhones.length > 0) await countNewNumbers(step, member.id, newPhones);
+      await countNewNumbers(step, member.id, newPhones);
       return decide(step, pair);
     },
   });

@@ -5,6 +5,7 @@ import type { Api } from '../platform/http/api';
 import { refuse } from '../platform/refusal';
 import type { Services } from '../services';
 import { postMessage } from './messages';
+import { sweepNewNumbers } from './new-numbers';
 import { markRead, report, setBlocked } from './own-side';
 import { listChanges, listMessages, listOpenCards } from './pages';
 import { peerOf, requireSide, type Pair } from './pairs';
@@ -17,6 +18,7 @@ import { counterpartIn, toMessage, viewerOf } from './views';
 export function mountChat(api: Api, services: Services): void {
   mountReads(api, services);
   mountOwnSide(api, services);
+  sweepNewNumbers(services);
 
   api.handle(routes.lookUpRecipient, (call) => actToward(services, call, call.body, toRecipient));
 

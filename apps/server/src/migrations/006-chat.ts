@@ -74,4 +74,5 @@ create table new_numbers (
   date date not null,
   phones json not null
 ) with (fillfactor = 70);
+create index new_numbers_age on new_numbers (date);
 `;

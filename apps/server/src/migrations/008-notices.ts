@@ -9,6 +9,7 @@ create table notices (
   created_at timestamptz not null,
   primary key (member_id, id)
 );
+create index notices_age on notices (created_at);
 
 create table notice_marks (
   member_id uuid primary key references members,

@@ -1,6 +1,7 @@
 import { balanceOf, join, openTill, payAtTill, topUp, useWorld } from '@wallet/testkit';
 import { expect, test } from 'vitest';
 
+const DAY_SECONDS = 86_400;
 const world = useWorld();
 
 async function receiptsOf({ email }) {
@@ -56,4 +57,15 @@ test('mail that is down blocks nothing, and the receipt follows in Korean', asyn
   expect(await receiptsOf(member)).toMatchObject([
     { subject: '[쌈지] 충전 영수증', text: expect.stringContaining('금액: 10,000원') },
   ]);
+});
+
+test('a notice is forgotten after a year', async () => {
+  const member = await join(world);
+  await topUp(world, member, 10_000);
+  const stored = () => world.services.find('notices', { memberId: member.id });
+
+  await world.sandbox.advance(364 * DAY_SECONDS);
+  expect(await stored()).toMatchObject({ kind: 'topup_done' });
+  await world.sandbox.advance(2 * DAY_SECONDS);
+  expect(await stored()).toBeUndefined();
 });

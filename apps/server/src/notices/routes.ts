@@ -1,4 +1,4 @@
-import { routes } from '@wallet/contract';
+import { after, DAY_MS, routes } from '@wallet/contract';
 
 import { pageById } from '../platform/database/page-by-id';
 import type { Api } from '../platform/http/api';
@@ -6,9 +6,15 @@ import { refuse } from '../platform/refusal';
 import type { Services } from '../services';
 import { handleReceipts } from './receipts';
 
+/** History is the record of what happened. A notice only draws the eye to it. */
+const NOTICE_LIFE_MS = 365 * DAY_MS;
+
 export function mountNotices(api: Api, services: Services): void {
-  const { db, find, act } = services;
+  const { db, find, act, sweeper } = services;
   handleReceipts(services);
+  sweeper.add((now) =>
+    db.deleteFrom('notices').where('createdAt', '<', after(now, -NOTICE_LIFE_MS)).execute()
+  );
 
   api.handle(routes.listNotices, async ({ caller: { memberId }, query: { cursor } }) => {
     const notices = db
