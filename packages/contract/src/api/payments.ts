@@ -154,7 +154,7 @@ export const paymentsRefusals = {
 const byId = shape({ id: idField().required() });
 
 export const paymentsRoutes = defineRoutes({
-  listPartners: {
+  listMerchants: {
     method: 'GET',
     path: '/merchants',
     summary: 'The partner merchants',
