@@ -58,13 +58,17 @@ const FRAME: Record<Language, { sender: string; subject: string; advice: string 
   en: {
     sender: 'Ssamji:',
     subject: 'Security notice',
-    advice: 'If you did not expect this, call support now.',
+    advice: 'If you did not expect this, call support now:',
   },
 };
 
 export function textNews(changes: Changes, to: Phone, kind: SecurityEventKind, language: Language) {
   const { sender, advice } = FRAME[language];
-  queueText(changes, { to, body: `${sender} ${NEWS[kind][language]} ${advice}` });
+  queueText(changes, {
+    to,
+    body: `${sender} ${NEWS[kind][language]} ${advice}`,
+    endsWithSupportPhone: true,
+  });
 }
 
 /** Records an event, and tells the number and the e-mail address that the member has at this point. */
@@ -77,6 +81,7 @@ export function announce(changes: Changes, { member, email }: Membership, kind: 
     to: email,
     subject: `${sender} ${subject}`,
     body: `${NEWS[kind][language]}\n\n${advice}`,
+    endsWithSupportPhone: true,
   });
 }
 

@@ -41,6 +41,16 @@ describe('locking', () => {
     await world.call('listTransactions', { as: await logIn(world, member) });
   });
 
+  it('is announced with the number to call, as the app may be out of reach', async () => {
+    const member = await join(world, { language: 'en' });
+    await lockHere(member);
+    await world.settle();
+
+    const advice = `call support now: ${world.services.settings.supportPhone}`;
+    expect((await world.sandbox.texts(member.phone))[0]).toContain(advice);
+    expect((await world.sandbox.mail(member.email))[0].text).toContain(advice);
+  });
+
   it('stops a change that the session had begun', async () => {
     const member = await join(world);
     const body = { purpose: 'change_password' };

@@ -25,16 +25,20 @@ type TextBody = string | { sealed: string };
 export interface OutgoingText {
   to: Phone;
   body: TextBody;
+  /** The support line's number goes after the body, as the settings have it when it is sent. */
+  endsWithSupportPhone?: boolean;
   /** From then on it is not sent. */
   deadline?: Date;
   onChange?: TextFollowUp;
 }
 
-const sendText = defineJob<{ textId: string; body: TextBody }>('send_text');
+type Wording = Pick<OutgoingText, 'body' | 'endsWithSupportPhone'>;
+
+const sendText = defineJob<{ textId: string } & Wording>('send_text');
 
 /** Sends a text after the commit. Returns the id of its row in `texts`. */
 export function queueText(changes: Changes, text: OutgoingText): string {
-  const { to, body, deadline, onChange } = text;
+  const { to, deadline, onChange, ...wording } = text;
   const textId = newId();
   changes.insert('texts', {
     id: textId,
@@ -45,7 +49,7 @@ export function queueText(changes: Changes, text: OutgoingText): string {
     onChange: onChange ?? null,
     createdAt: changes.now,
   });
-  changes.schedule(sendText, { textId, body });
+  changes.schedule(sendText, { textId, ...wording });
   return textId;
 }
 
@@ -59,10 +63,10 @@ export function mountTexts(services: Services): void {
 
   jobs.handle(sendText, {
     giveUp: { afterAttempts: MAX_ATTEMPTS },
-    async run({ textId, body }) {
+    async run({ textId, ...wording }) {
       const text = await find('texts', { id: textId });
       if (!text || text.state === 'sent' || text.state === 'delivered') return;
-      await send(services, text, body).catch(async (error: unknown) => {
+      await send(services, text, wording).catch(async (error: unknown) => {
         if (clock.now() >= after(text.createdAt, SHOW_FAILURE_AFTER_MS)) await fail(services, text);
         throw error;
       });
@@ -82,15 +86,20 @@ export function mountTexts(services: Services): void {
   });
 }
 
-async function send(services: Services, text: TextRow, body: TextBody): Promise<void> {
-  const { gateways, keyring, clock } = services;
+async function send(services: Services, text: TextRow, wording: Wording): Promise<void> {
+  const { gateways, clock } = services;
   const validForMs = text.deadline ? text.deadline.getTime() - clock.now().getTime() : undefined;
   if (validForMs !== undefined && validForMs <= 0) return fail(services, text);
 
-  const words = typeof body === 'string' ? body : await keyring.unseal(body.sealed);
-  const sent = await gateways.texts.send({ to: text.phone, body: words, validForMs });
+  const body = await writeOut(services, wording);
+  const sent = await gateways.texts.send({ to: text.phone, body, validForMs });
   if (sent.outcome === 'refused') return fail(services, text);
   await record(services, text.phone, (step) => recordSending(step, text.id, sent.partIds));
+}
+
+async function writeOut({ keyring, settings }: Services, { body, endsWithSupportPhone }: Wording) {
+  const words = typeof body === 'string' ? body : await keyring.unseal(body.sealed);
+  return endsWithSupportPhone ? `${words} ${settings.supportPhone}` : words;
 }
 
 const fail = (services: Services, { id, phone }: TextRow) =>
