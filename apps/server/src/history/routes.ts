@@ -5,6 +5,7 @@ import { toTransaction, type TransactionRow } from '../ledger';
 import type { Api } from '../platform/http/api';
 import { refuse } from '../platform/refusal';
 import type { Services } from '../services';
+import { transactionStatusAt } from '../topups';
 import { pageOfHistory } from './lines';
 
 export function mountHistory(api: Api, services: Services): void {
@@ -12,10 +13,12 @@ export function mountHistory(api: Api, services: Services): void {
   async function presenterOf(rows: TransactionRow[], viewerId: string) {
     const messageIds = rows.flatMap(({ messageId }) => messageId ?? []);
     const cards = await describeCards(services, viewerId, messageIds);
+    const now = services.clock.now();
     return (row: TransactionRow): HistoryLine => {
       const card = row.messageId ? cards.get(row.messageId) : undefined;
       return {
         ...toTransaction(row),
+        status: transactionStatusAt(now, row),
         counterpartName: card?.counterpartName ?? null,
         threadId: card?.threadId ?? null,
       };

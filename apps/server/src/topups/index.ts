@@ -1,2 +1,2 @@
 export { mountTopups } from './routes';
-export { holdTopup, isReversible, reverseTopup } from './topups';
+export { holdTopup, isReversible, reverseTopup, transactionStatusAt } from './topups';

@@ -171,6 +171,7 @@ describe('24 hours of silence', () => {
     const { member, topup } = await silentTopup();
     await world.services.db.deleteFrom('jobs').where('kind', '=', 'expire_topup').execute();
     await world.sandbox.advance(DAY_SECONDS);
+    expect(await statusOf(member, topup)).toBe('reversed');
     await world.sandbox.sendCallback(topup.id);
     expect(await statusOf(member, topup)).toBe('reversed');
     expect(await walletOf(member)).toMatchObject({ balance: 0, reserved: 0 });

@@ -47,6 +47,13 @@ export async function holdTopup(step: Step, id: string): Promise<Topup> {
 export const awaitsCallback = ({ status, createdAt }: TransactionRow, now: Date): boolean =>
   status === 'pending' && now < after(createdAt, CALLBACK_WAIT_MS);
 
+/** A top-up reads as reversed from the instant of its deadline, whether or not the job has run. */
+export function transactionStatusAt(now: Date, line: TransactionRow): TransactionRow['status'] {
+  const isOverdue =
+    line.type === 'topup' && line.status === 'pending' && !awaitsCallback(line, now);
+  return isOverdue ? 'reversed' : line.status;
+}
+
 /** The provider is called only after the commit, so no charge is ever made without its record. */
 export async function startTopup(
   step: Step,
