@@ -1,7 +1,7 @@
 import { cardStatusAt } from '@wallet/contract';
 
 import { memberKey, type Step } from '../ledger';
-import { receive, reviseMessage, selectOpenCards } from './messages';
+import { receive, reviseMessage, selectOpenCards, withdrawInvitation } from './messages';
 import { advance, newSide, pairOfMembers } from './pairs';
 import type { SideRow } from './tables';
 
@@ -34,6 +34,7 @@ async function becomePair(step: Step, waiting: SideRow, holderId: string): Promi
 
   advance(step, pair);
   for (const card of cards) {
+    withdrawInvitation(step, waiting, card);
     receive(pair.peer, card.id);
     reviseMessage(step, pair, card, { recipientId: holderId, textDelivery: null });
   }
@@ -55,6 +56,7 @@ async function mergeIntoPair(step: Step, waiting: SideRow, holderId: string): Pr
   own.hasSentMoney ||= waiting.hasSentMoney;
   own.recentSends = { ...own.recentSends, ...waiting.recentSends };
   for (const card of cards) {
+    withdrawInvitation(step, waiting, card);
     const isOpen = cardStatusAt(card, step.now) === 'pending';
     own.lastMessageId = newerId(card.id, own.lastMessageId);
     if (peer && isOpen) receive(peer, newerId(card.id, peer.lastMessageId));

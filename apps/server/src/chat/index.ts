@@ -1,5 +1,11 @@
 export { adoptThreads } from './adopt';
-export { postMessage, reviseMessage, selectOpenCards, type NewMessage } from './messages';
+export {
+  postMessage,
+  reviseMessage,
+  selectOpenCards,
+  withdrawInvitation,
+  type NewMessage,
+} from './messages';
 export { refuseUntilTomorrow } from './new-numbers';
 export {
   pairOfMembers,

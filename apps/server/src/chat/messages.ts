@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Changes, Step } from '../ledger';
+import { withdrawText } from '../outbox';
 import { newId } from '../platform/ids';
 import { advance, requireDeliverable, type Pair } from './pairs';
 import type { MessageRow, SideRow } from './tables';
@@ -62,6 +63,14 @@ export function reviseMessage<Row extends MessageRow>(
   const revised = { ...values, revision: advance(changes, pair) };
   changes.update('messages', { id: message.id }, revised);
   return { ...message, ...revised };
+}
+
+/** Stops the text that tells a non-member of a card, if the gateway has yet to take it. */
+export function withdrawInvitation(step: Step, side: SideRow, card: MessageRow): void {
+  const isUnsent = card.textDelivery === 'queued' || card.textDelivery === 'failed';
+  if (isUnsent && card.invitationId && side.waitingPhone) {
+    withdrawText(step, { id: card.invitationId, phone: side.waitingPhone });
+  }
 }
 
 /** Cards that can still be answered: a deadline holds whether or not its job has run. */

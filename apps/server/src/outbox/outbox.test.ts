@@ -63,7 +63,7 @@ describe('a text', () => {
     await world.sandbox.advance(3600);
     const late = await text({ deadline: after(await world.sandbox.now(), MINUTE_MS) });
     const withdrawn = await text();
-    await run((step) => withdrawText(step, withdrawn.id));
+    await run((step) => withdrawText(step, { id: withdrawn.id, phone: withdrawn.to }));
     await world.sandbox.advance(60);
 
     await world.sandbox.setModes({ texts: 'up' });
@@ -72,6 +72,21 @@ describe('a text', () => {
       expect(await world.sandbox.texts(to)).toEqual([]);
       expect(await stateOf(id)).toBe('failed');
     }
+  });
+
+  test('is withdrawn only after a command that has its key', async () => {
+    const { id, to: phone } = await text();
+    const order = [];
+    async function record(step) {
+      await step.find('texts', { id });
+      order.push('recorded');
+    }
+    function withdraw(step) {
+      withdrawText(step, { id, phone });
+      order.push('withdrawn');
+    }
+    await Promise.all([run(record, [textsKey(phone)]), run(withdraw)]);
+    expect(order).toEqual(['recorded', 'withdrawn']);
   });
 
   test('that is sealed is readable on the phone and nowhere in the database', async () => {

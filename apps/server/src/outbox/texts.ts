@@ -54,8 +54,9 @@ export function queueText(changes: Changes, text: OutgoingText): string {
 }
 
 /** Stops a text that has not gone out yet, such as a code that a newer one has replaced. */
-export function withdrawText(changes: Changes, textId: string): void {
-  changes.update('texts', { id: textId }, { deadline: changes.now });
+export function withdrawText(step: Step, { id, phone }: Pick<TextRow, 'id' | 'phone'>): void {
+  step.hold(textsKey(phone));
+  step.update('texts', { id }, { deadline: step.now });
 }
 
 export function mountTexts(services: Services): void {

@@ -6,12 +6,12 @@ import {
   peerKeys,
   postMessage,
   reviseMessage,
+  withdrawInvitation,
   type MessageRow,
   type NewMessage,
   type Pair,
 } from '../chat';
 import { memberKey, type Key, type Step } from '../ledger';
-import { withdrawText } from '../outbox';
 import type { Find } from '../platform/database/finder';
 import { newId } from '../platform/ids';
 import { defineJob } from '../platform/jobs/job';
@@ -74,7 +74,7 @@ export function closeCard(step: Step, { card, pair }: LockedCard, ending: Ending
     recipientTransactionId: ending.recipientTransactionId ?? null,
     settledAt: step.now,
   });
-  if (card.invitationId && card.textDelivery !== 'delivered') withdrawText(step, card.invitationId);
+  withdrawInvitation(step, pair.own, card);
   if (card.kind === 'split' && card.originId) step.tell(card.senderId, 'split', card.originId);
   return closed;
 }

@@ -76,6 +76,22 @@ describe('money for a non-member', () => {
     const { items } = await world.call('listThreadChanges', chat.inThread(minsu, card, { query }));
     expect(items).toMatchObject([{ id: card.id, moneyStatus: 'pending', textDelivery: 'failed' }]);
   });
+
+  it('sends no late text once it is cancelled, or once they have joined', async () => {
+    const minsu = await member({ balance: 10_000 });
+    const [stranger, joiner] = await times(2, () => world.sandbox.addLine());
+    await world.sandbox.setModes({ texts: 'down' });
+    const card = await send(minsu, stranger, 1000);
+    await send(minsu, joiner, 1000);
+    await world.sandbox.advance(600);
+    await world.sandbox.resetModes();
+
+    await act(minsu, 'cancel', card);
+    await member(joiner);
+    await world.sandbox.advance(3600);
+    expect(await world.sandbox.texts(stranger.phone)).toEqual([]);
+    expect(await world.sandbox.texts(joiner.phone)).toEqual([expect.stringContaining('인증번호')]);
+  });
 });
 
 describe('money for a member who cannot take it', () => {

@@ -13,7 +13,8 @@ import { known, loadTicket, saveTicket, ticketKey } from './ticket';
 export async function issueCode(step: Step, keyring: Keyring, ticket: TicketRow, address: string) {
   const { fingerprint: ownerId, line, guardian, language, code } = ticket;
   const { phone, purpose } = known(guardian ?? line);
-  if (code) withdrawText(step, code.textId);
+  const replaced = code && (await step.find('texts', { id: code.textId }));
+  if (replaced) withdrawText(step, replaced);
   ticket.code = await sendCode(step, keyring, { ownerId, phone, purpose, language, address });
 }
 
