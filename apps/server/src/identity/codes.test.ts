@@ -1,5 +1,5 @@
 import { after, DAY_MS, seoulDate, startOfSeoulDate } from '@wallet/contract';
-import { useWorld } from '@wallet/testkit';
+import { join, useWorld } from '@wallet/testkit';
 import { afterEach, describe, expect, it } from 'vitest';
 
 import { atOnce, DAY, MINUTE, otherThan, tally } from './testing';
@@ -31,6 +31,14 @@ describe('a one-time code', () => {
 
     expect(text).toMatch(wording);
     expect((await enter(text)).status).toBe(200);
+  });
+
+  it("does not show by its language that a former number is a member's", async () => {
+    const { phone: formerPhone } = await join(world, { language: 'en' });
+    const line = await world.sandbox.addLine({ name: '낯선이' });
+    await world.call('openTicket', { body: { ...line, formerPhone, purpose: 'change_number' } });
+    await world.settle();
+    expect(await world.sandbox.texts(line.phone)).toEqual([expect.stringContaining('인증번호')]);
   });
 
   it('restarts the join at the fifth wrong try, however many are sent at once', async () => {

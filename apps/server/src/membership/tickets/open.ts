@@ -29,7 +29,8 @@ export async function openLineTicket(
     keys: check.keys,
     async decide(step) {
       const line = await check.decide(step);
-      const phone = formerPhone ?? line.phone;
+      // Anyone can name a former number, so its member's language would give them away.
+      const { phone } = line;
       const member = purpose === 'join' ? undefined : await step.find('members', { phone });
       const ticket = newTicket(secret, step.now, {
         purpose,
