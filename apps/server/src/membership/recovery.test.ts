@@ -57,6 +57,14 @@ describe('resetting one secret', () => {
     expect((await pay(newPin)).status).toBe(200);
   });
 
+  it('logs in a caller whose session had idled out', async () => {
+    const member = await join(world);
+    await world.sandbox.advance(30 * DAY);
+    const proved = await proveLine(world, 'reset_password', member);
+    const { token } = await answerAll(world, proved, { ...member, newPassword }, member);
+    expect(await world.call('readMe', { as: token })).toMatchObject({ id: member.id });
+  });
+
   it('counts wrong PINs with all the others, and checks none after the fifth', async () => {
     const member = await join(world);
     await world.refusal('issuePayToken', { as: member, body: { pin: WRONG_PIN } });

@@ -8,7 +8,7 @@ import { noteSecurityChange, textNews } from '../announcements';
 import { closeWallet } from '../closing';
 import { lockWallet, unlockWallet } from '../locks';
 import { changeMembership, loadMembership, type Membership } from '../membership';
-import { cancelPermit, holdsSession, startSession } from '../sessions';
+import { cancelPermit, holdsLiveSession, startSession } from '../sessions';
 import type { TicketRow } from '../tables';
 import { known, sessionTokenOf, type TicketCaller } from './ticket';
 
@@ -30,7 +30,8 @@ export async function carryOut(step: Step, ticket: TicketRow, caller: TicketCall
   // Whoever has the password could log in next, so they are spared typing it again.
   if (!questions.includes('password') && !questions.includes('newPassword')) return;
   cancelPermit(step, membership);
-  if (ticket.sessionFingerprint || holdsSession(membership, caller.bearer)) return;
+  if (ticket.sessionFingerprint || (await holdsLiveSession(step, membership, caller.bearer)))
+    return;
   ticket.tokenSalt = newToken();
   startSession(step, membership, sessionTokenOf(caller.secret, ticket.tokenSalt));
 }
