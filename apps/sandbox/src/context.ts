@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { Merchant } from '@wallet/contract';
 import type { FastifyInstance } from 'fastify';
@@ -7,6 +8,9 @@ import type { Callback } from './provider';
 import type { SandboxStore } from './store';
 
 export const LOOPBACK = '127.0.0.1';
+
+/** Shorter than a slow party's delay, so that it is still seen to be slow. */
+const CATCH_UP_MS = 1000;
 
 export interface Till extends Omit<Merchant, 'id'> {
   merchantId: string;
@@ -36,6 +40,15 @@ export interface Context {
   wallet: Promise<WalletLink>;
   now: () => Promise<Date>;
   closing: AbortSignal;
+}
+
+/**
+ * The wallet calls most parties just after it has answered. Waiting briefly for that lets whoever
+ * had the answer read its text, or change a mode, without overtaking the call.
+ */
+export async function letWalletCatchUp({ wallet }: Context): Promise<void> {
+  const patience = sleep(CATCH_UP_MS, undefined, { ref: false });
+  await Promise.race([wallet.then((link) => link.runDueJobs()), patience]);
 }
 
 /** The wallet's settings for reaching a party, as an issuer would put them in the environment. */

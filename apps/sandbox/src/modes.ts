@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { choiceField, shape } from '@wallet/contract';
 import type { InferType } from 'yup';
 
-import type { Context } from './context';
+import { letWalletCatchUp, type Context } from './context';
 import { reject } from './http';
 
 /** `slow` is long enough to see a pending state. `hanging` outlasts every time-out of the wallet's. */
@@ -55,6 +55,7 @@ export async function behave<P extends Party>(context: Context, party: P): Promi
 
 export async function setModes(context: Context, change: unknown): Promise<Modes> {
   const { carrier, ...named } = modeChangeSchema.validateSync(change);
+  await letWalletCatchUp(context);
   await context.store.rows(
     `insert into sandbox.modes select * from json_each_text($1::text::json)
      on conflict (party) do update set mode = excluded.mode`,

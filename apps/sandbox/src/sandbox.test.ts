@@ -63,6 +63,12 @@ test('reads a number in a query however it is written, its plus unescaped includ
     );
 });
 
+test('shows a text to whoever asks straight after the answer that queued it', async () => {
+  const line = await world.sandbox.addLine();
+  await world.call('joinIdentity', { body: line });
+  expect(await world.sandbox.texts(line.phone)).toHaveLength(1);
+});
+
 test('pages a long list, newest first', async () => {
   const phones = Array.from({ length: 101 }, freshPhone);
   for (const phone of phones) await world.sandbox.addLine({ phone });
@@ -87,6 +93,13 @@ describe("the provider's callback", () => {
     const { member } = await joinAndStartTopup();
     await world.sandbox.advance(3 * 86_400);
     expect(await balanceOf(world, member)).toBe(10_000);
+  });
+
+  test('follows the mode that the top-up was started under', async () => {
+    await world.sandbox.setModes({ provider: 'decline' });
+    const { reference } = await joinAndStartTopup();
+    await world.sandbox.resetModes();
+    expect(await world.sandbox.charges(reference)).toMatchObject([{ result: 'declined' }]);
   });
 
   test('can be withheld, delayed and repeated', async () => {

@@ -1,6 +1,6 @@
 import { phoneField, type List, type Phone } from '@wallet/contract';
 
-import type { Context } from '../context';
+import { letWalletCatchUp, type Context } from '../context';
 import { listQuery } from '../http';
 
 export interface ReceivedText {
@@ -31,5 +31,8 @@ export async function listTexts(
 
 export function mountTextInbox(context: Context): void {
   const readQuery = listQuery({ phone: phoneField() });
-  context.http.get('/texts', (request) => listTexts(context, readQuery(request)));
+  context.http.get('/texts', async (request) => {
+    await letWalletCatchUp(context);
+    return listTexts(context, readQuery(request));
+  });
 }
