@@ -1,4 +1,4 @@
-import { shape, stringField } from '@wallet/contract';
+import { shape, stringField, tidyProse } from '@wallet/contract';
 import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import { ValidationError, type ObjectShape } from 'yup';
 
@@ -64,8 +64,11 @@ export function createHttp(onError: (error: unknown) => void): FastifyInstance {
 /** The query of a list: these filters and a cursor. One left empty asks for no filter. */
 export function listQuery(filters: ObjectShape = {}) {
   const schema = shape({ ...filters, cursor: stringField().matches(/^\d{1,15}$/) });
-  return ({ query }: FastifyRequest): Record<string, string | undefined> =>
-    schema.validateSync(
-      Object.fromEntries(Object.entries(query as object).filter(([, value]) => value))
-    );
+  return ({ query }: FastifyRequest): Record<string, string | undefined> => {
+    const typed = Object.entries(query as object).map(([name, value]) => [
+      name,
+      tidyProse(String(value)),
+    ]);
+    return schema.validateSync(Object.fromEntries(typed.filter(([, value]) => value)));
+  };
 }

@@ -69,6 +69,10 @@ test('shows a text to whoever asks straight after the answer that queued it', as
   expect(await world.sandbox.texts(line.phone)).toHaveLength(1);
 });
 
+test.each(['/mail?to', '/charges?reference'])('%s takes a NUL without failing', async (filter) => {
+  expect(await world.sandbox.ask('GET', `${filter}=a%00`)).toEqual({ items: [], next: null });
+});
+
 test('pages a long list, newest first', async () => {
   const phones = Array.from({ length: 101 }, freshPhone);
   for (const phone of phones) await world.sandbox.addLine({ phone });
