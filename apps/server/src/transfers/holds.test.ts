@@ -2,7 +2,7 @@ import { seoulDate, seoulTime } from '@wallet/contract';
 import { freshPhone } from '@wallet/testkit';
 import { afterEach, describe, expect, it } from 'vitest';
 
-import { DAY_SECONDS, useChat, WEEK_SECONDS } from '../chat/testing';
+import { DAY_SECONDS, times, useChat, WEEK_SECONDS } from '../chat/testing';
 import { addLock, liftLock } from '../ledger';
 
 const chat = useChat();
