@@ -64,28 +64,29 @@ test('five wrong PINs lock the wallet, hide the balance and disable Send', async
   await expect(app.row('+₩10,000')).toBeVisible();
 });
 
-test('offline, Home shows the banner, keeps the balance and disables money', async ({
-  world,
-  openApp,
-}) => {
-  const member = await join(world, { language: 'en' });
-  await topUp(world, member, 10_000);
-  const app = await openApp({ as: member });
-  await expect(balanceIn(app)).toHaveText('₩10,000');
+test(
+  'offline, Home shows the banner, keeps the balance and disables money',
+  { tag: '@acceptance' },
+  async ({ world, openApp }) => {
+    const member = await join(world, { language: 'en' });
+    await topUp(world, member, 10_000);
+    const app = await openApp({ as: member });
+    await expect(balanceIn(app)).toHaveText('₩10,000');
 
-  await app.page.context().setOffline(true);
-  await expect(app.alert()).toContainText(app.t('common.offline'));
-  for (const name of MONEY_BUTTONS) await expect(app.button(name)).toBeDisabled();
-  await expect(balanceIn(app)).toHaveText('₩10,000');
-  await app.screenshot('home-offline');
+    await app.page.context().setOffline(true);
+    await expect(app.alert()).toContainText(app.t('common.offline'));
+    for (const name of MONEY_BUTTONS) await expect(app.button(name)).toBeDisabled();
+    await expect(balanceIn(app)).toHaveText('₩10,000');
+    await app.screenshot('home-offline');
 
-  await topUp(world, member, 20_000);
-  await app.page.context().setOffline(false);
-  await expect(balanceIn(app)).toHaveText('₩30,000');
-  await expect(app.alert()).toBeHidden();
-  await app.button('Top up').click();
-  await expect(app.field('Amount')).toBeVisible();
-});
+    await topUp(world, member, 20_000);
+    await app.page.context().setOffline(false);
+    await expect(balanceIn(app)).toHaveText('₩30,000');
+    await expect(app.alert()).toBeHidden();
+    await app.button('Top up').click();
+    await expect(app.field('Amount')).toBeVisible();
+  }
+);
 
 test('with text at 200% on a 320-point screen, nothing runs off the side', async ({
   world,

@@ -17,46 +17,47 @@ async function confirmTopUp(app: App, { pin }: TestMember, amount: number) {
 }
 
 for (const language of LANGUAGES) {
-  test(`a top-up from a card added on the spot is pending, then done (${language})`, async ({
-    world,
-    openApp,
-  }) => {
-    const member = await join(world, { language });
-    await world.sandbox.setModes({ provider: 'silent' });
-    const app = await openApp({ as: member });
-    const { t } = app;
+  test(
+    `a top-up from a card added on the spot is pending, then done (${language})`,
+    { tag: '@acceptance' },
+    async ({ world, openApp }) => {
+      const member = await join(world, { language });
+      await world.sandbox.setModes({ provider: 'silent' });
+      const app = await openApp({ as: member });
+      const { t } = app;
 
-    await app.button(t('wallet.home.topUp')).click();
-    await app.field(t('wallet.topUp.amount')).pressSequentially('50000');
-    await app.expectAccessible();
-    await app.screenshot('top-up');
-    await app.button(t('wallet.topUp.submit', { amount: 50_000 })).click();
+      await app.button(t('wallet.home.topUp')).click();
+      await app.field(t('wallet.topUp.amount')).pressSequentially('50000');
+      await app.expectAccessible();
+      await app.screenshot('top-up');
+      await app.button(t('wallet.topUp.submit', { amount: 50_000 })).click();
 
-    await app.field(t('wallet.sources.card.number')).fill('4242 4242 4242 4241');
-    await app.field(t('wallet.sources.label')).fill('Everyday');
-    await app.button(t('wallet.sources.link')).click();
-    await expect(app.alert()).toHaveText(t('reasons.number_refused'));
-    await app.expectAccessible();
-    await app.screenshot('top-up-card');
-    await app.field(t('wallet.sources.card.number')).fill(CARD_NUMBER);
-    await app.button(t('wallet.sources.link')).click();
+      await app.field(t('wallet.sources.card.number')).fill('4242 4242 4242 4241');
+      await app.field(t('wallet.sources.label')).fill('Everyday');
+      await app.button(t('wallet.sources.link')).click();
+      await expect(app.alert()).toHaveText(t('reasons.number_refused'));
+      await app.expectAccessible();
+      await app.screenshot('top-up-card');
+      await app.field(t('wallet.sources.card.number')).fill(CARD_NUMBER);
+      await app.button(t('wallet.sources.link')).click();
 
-    await expect(app.sheet()).toContainText('Everyday 4242');
-    await app.expectAccessible();
-    for (const digit of member.pin) await app.button(digit).click();
+      await expect(app.sheet()).toContainText('Everyday 4242');
+      await app.expectAccessible();
+      for (const digit of member.pin) await app.button(digit).click();
 
-    await expect(app.heading(t('wallet.receipt.headline.topup_pending'))).toBeVisible();
-    await app.screenshot('top-up-pending');
-    await world.settle();
-    const { items } = await world.call('listTransactions', { as: member });
-    await world.sandbox.sendCallback(items[0].id, { result: 'approved' });
-    await expect(app.heading(t('wallet.receipt.headline.topup'))).toBeVisible();
-    await app.expectAccessible();
-    await app.screenshot('top-up-done');
+      await expect(app.heading(t('wallet.receipt.headline.topup_pending'))).toBeVisible();
+      await app.screenshot('top-up-pending');
+      await world.settle();
+      const { items } = await world.call('listTransactions', { as: member });
+      await world.sandbox.sendCallback(items[0].id, { result: 'approved' });
+      await expect(app.heading(t('wallet.receipt.headline.topup'))).toBeVisible();
+      await app.expectAccessible();
+      await app.screenshot('top-up-done');
 
-    await app.button(t('common.done')).click();
-    await expect(app.page.getByTestId('balance')).toHaveText(app.won(50_000));
-  });
+      await app.button(t('common.done')).click();
+      await expect(app.page.getByTestId('balance')).toHaveText(app.won(50_000));
+    }
+  );
 }
 
 test('a pasted decimal is refused with its reason, and left as it was', async ({
@@ -140,18 +141,23 @@ test('a bank account is linked and unlinked', async ({ world, openApp }) => {
   await expect(app.text(app.t('wallet.sources.empty'))).toBeVisible();
 });
 
-test('a top-up past the maximum balance is refused with a message that names it', async ({
-  world,
-  openApp,
-}) => {
-  const member = await join(world, { language: 'en' });
-  await topUp(world, member, 1_990_000);
-  const app = await openApp({ as: member, path: '/topup', viewport: { width: 900, height: 700 } });
-  await confirmTopUp(app, member, 20_000);
+test(
+  'a top-up past the maximum balance is refused with a message that names it',
+  { tag: '@acceptance' },
+  async ({ world, openApp }) => {
+    const member = await join(world, { language: 'en' });
+    await topUp(world, member, 1_990_000);
+    const app = await openApp({
+      as: member,
+      path: '/topup',
+      viewport: { width: 900, height: 700 },
+    });
+    await confirmTopUp(app, member, 20_000);
 
-  await expect(app.alert()).toContainText('maximum balance of ₩2,000,000');
-  await app.screenshot('top-up-refused');
-  await app.page.keyboard.press('Escape');
-  await expect(app.field('Amount')).toHaveValue('20,000');
-  expect(await balanceOf(world, member)).toBe(1_990_000);
-});
+    await expect(app.alert()).toContainText('maximum balance of ₩2,000,000');
+    await app.screenshot('top-up-refused');
+    await app.page.keyboard.press('Escape');
+    await expect(app.field('Amount')).toHaveValue('20,000');
+    expect(await balanceOf(world, member)).toBe(1_990_000);
+  }
+);

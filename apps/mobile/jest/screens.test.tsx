@@ -69,6 +69,7 @@ describe('the PIN sheet', () => {
 test('a pay code stays hidden from capture after its PIN sheet has gone', async () => {
   const expiresAt = '2999-01-01T00:00:00Z';
   server.script('issuePayToken', replyWith({ id: SOME_ID, code: '1234'.repeat(5), expiresAt }));
+  server.script('readPayToken', replyWith({ status: 'open', receipt: null }));
   await open('/pay');
   await press('Show my code');
   for (const digit of '281937') await press(digit);
