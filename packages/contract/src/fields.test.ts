@@ -28,6 +28,8 @@ test.each([
   [{ amount: 99 }, 'amount_below_min'],
   [{ amount: 1_000_001 }, 'amount_above_max'],
   [{ pin: 135790 }, 'invalid'],
+  [{ pin: { toString: 1 } }, 'invalid'],
+  [{ amount: { toString: 1, valueOf: 1 } }, 'invalid'],
   [{ pin: '13579' }, 'pin_digits'],
   [{ phone: '010-000-0001' }, 'phone_length'],
   [{ phone: null }, 'invalid'],

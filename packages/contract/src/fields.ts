@@ -61,10 +61,12 @@ export function shape<Fields extends ObjectShape>(fields: Fields) {
 }
 
 /** A string put through `clean`. Unlike yup's own, it never makes a string out of a number. */
-export const cleanedField = <Value extends string = string>(clean: (typed: string) => string) =>
-  string<Value>().transform((_, typed: unknown) =>
-    typeof typed === 'string' ? clean(typed) : typed
-  );
+export function cleanedField<Value extends string = string>(clean: (typed: string) => string) {
+  const field = string<Value>();
+  // yup's own transform calls `toString`, which a JSON object can replace with anything.
+  Object.assign(field, { transforms: [] });
+  return field.transform((typed: unknown) => (typeof typed === 'string' ? clean(typed) : typed));
+}
 
 /** A string as `parse` reads it, refused with the parser's reason. It must accept its own output. */
 export const parsedField = <Value extends string>(
