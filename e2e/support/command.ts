@@ -11,15 +11,23 @@ export async function commandUnderTest(): Promise<PlaywrightTestConfig['webServe
   // Each worker reads the configuration again, and inherits the addresses set below.
   if (!command || process.env.WALLET_URL) return undefined;
 
+  const folder = mkdtempSync(path.join(tmpdir(), 'wallet-e2e-'));
   const env = {
     PORT: String(await freePort()),
     OFFICE_PORT: String(await freePort()),
     SANDBOX_PORT: String(await freePort()),
-    DATA_DIR: mkdtempSync(path.join(tmpdir(), 'wallet-e2e-')),
+    DATA_DIR: path.join(folder, 'data'),
+    LOG_LEVEL: 'debug',
   };
-  process.once('exit', () => rmSync(env.DATA_DIR, { recursive: true, force: true }));
+  process.once('exit', () => rmSync(folder, { recursive: true, force: true }));
   process.env.WALLET_URL = `http://127.0.0.1:${env.PORT}`;
   process.env.WALLET_OFFICE_URL = `http://127.0.0.1:${env.OFFICE_PORT}`;
   process.env.WALLET_SANDBOX_URL = `http://127.0.0.1:${env.SANDBOX_PORT}`;
-  return { command, env, cwd: process.cwd(), url: `${process.env.WALLET_URL}/api/v1/health` };
+  process.env.WALLET_LOG_FILE = path.join(folder, 'log');
+  return {
+    command: `${command} > "${process.env.WALLET_LOG_FILE}"`,
+    env,
+    cwd: process.cwd(),
+    url: `${process.env.WALLET_URL}/api/v1/health`,
+  };
 }

@@ -7,6 +7,7 @@ import {
 import type { Language } from '@wallet/contract';
 
 import { driveApp, type App } from './app';
+import { startPrivacySearch } from './privacy';
 import { reachProduct, type Product } from './product';
 
 export { expect, type App, type Product };
@@ -44,15 +45,17 @@ export const test = base.extend<Fixtures, { world: Product; needsChromium: void 
     { scope: 'worker' },
   ],
 
-  async openApp({ browser, world }, use) {
+  async openApp({ browser, world }, use, { tags }) {
     const contexts: BrowserContext[] = [];
     const faults: string[] = [];
+    const privacy = tags.includes('@acceptance') ? startPrivacySearch(world) : undefined;
 
     await use(async ({ as, language = 'en', path = '/', at = world, ...options } = {}) => {
       const shownIn = as ? (await at.call('readMe', { as })).language : language;
       const context = await browser.newContext({ baseURL: at.url, locale: shownIn, ...options });
       contexts.push(context);
       const page = await context.newPage();
+      privacy?.watch(page);
       page.on('pageerror', (error) => faults.push(`uncaught: ${error.stack}`));
       page.on('request', (request) => {
         const { protocol, origin } = new URL(request.url());
@@ -66,8 +69,10 @@ export const test = base.extend<Fixtures, { world: Product; needsChromium: void 
       return driveApp(page, shownIn);
     });
 
+    const leaks = (await privacy?.findLeaks().finally(privacy.stop)) ?? [];
     await Promise.all(contexts.map((context) => context.close()));
     await world.sandbox.resetModes();
     expect(faults, 'The app throws nothing and calls no other host').toEqual([]);
+    expect(leaks, 'An acceptance check leaves nothing personal behind').toEqual([]);
   },
 });
