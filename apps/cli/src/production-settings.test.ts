@@ -64,7 +64,6 @@ test.each([
   ['TRUSTED_PROXIES', 'no address', 'hidden'],
   ['TRUSTED_PROXIES', 'every address', '0.0.0.0/0'],
   ['TLS_CERT_FILE', 'a missing file', 'hidden.pem'],
-  ['JOIN_URL', 'plain HTTP', 'http://hidden.example'],
   ['SANDBOX_PORT', 'anything', '4002'],
   ['PORT', 'a word', 'hidden'],
   ['PORT', 'too high a number', '65536'],

@@ -49,7 +49,6 @@ const schemaFor = ({ TLS_KEY_FILE, TRUSTED_PROXIES }: Environment) =>
       'must be addresses or ranges such as 10.0.0.0/24, separated by commas',
       (text) => !text || succeeds(() => proxyAddr.compile(splitList(text)))
     ),
-    JOIN_URL: requiredText().matches(/^https:\/\/\S+$/, 'must be an https:// URL'),
     SUPPORT_PHONE: requiredText().matches(/^\+?\d[\d -]{2,19}$/, 'must be a phone number'),
     SANDBOX_PORT: string().length(0, 'must not be set, because production has no sandbox'),
     HOST: string().default('127.0.0.1'),
@@ -73,7 +72,6 @@ function readNodeSettings(environment: Environment) {
     tls: given.TLS_CERT_FILE ? readTls(given.TLS_CERT_FILE, given.TLS_KEY_FILE) : undefined,
     trustedProxies: given.TRUSTED_PROXIES ? splitList(given.TRUSTED_PROXIES) : undefined,
     rateLimits: { perAddress: given.ADDRESS_RATE_LIMIT, perSession: given.SESSION_RATE_LIMIT },
-    joinUrl: given.JOIN_URL,
     supportPhone: given.SUPPORT_PHONE,
     movableClock: false,
   };

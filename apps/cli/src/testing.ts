@@ -17,7 +17,6 @@ export function temporaryFolder(): string {
 export const nodeEnvironment = () => ({
   WALLET_KEYS: newKey(),
   TRUSTED_PROXIES: '127.0.0.1',
-  JOIN_URL: 'https://wallet.example',
   SUPPORT_PHONE: '1500-0000',
 });
 

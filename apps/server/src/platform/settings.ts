@@ -20,8 +20,6 @@ export interface Settings {
   rateLimits?: Partial<RateLimits>;
   /** The folder of the built web app, when this node serves it. */
   webRoot?: string;
-  /** Where texts send people to get the app. */
-  joinUrl: string;
   supportPhone: string;
   /** Lets the sandbox move time forward. */
   movableClock: boolean;
