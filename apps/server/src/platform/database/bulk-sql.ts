@@ -102,7 +102,7 @@ function writeSql(table: StoredTable, verb: Verb, where: Column[], set: Column[]
   const rows = 'jsonb_array_elements($1::text::jsonb) with ordinality given (cells, place)';
   const cell = ({ type }: Column, at: number) => `(given.cells ->> ${at})::${type}`;
   const match = where
-    .map((column, at) => `stored."${column.name}" = ${cell(column, at)}`)
+    .map((column, at) => `stored."${column.name}" = ${asSought(cell(column, at), verb, at)}`)
     .join(' and ');
   const target = `"${table.name}" as stored`;
 
@@ -126,6 +126,16 @@ function writeSql(table: StoredTable, verb: Verb, where: Column[], set: Column[]
     case 'delete':
       return `delete from ${target} using ${rows} where ${match}`;
   }
+}
+
+/**
+ * To the planner, every way through a table that was empty when last analysed costs the same. A
+ * subquery keeps a look-up on the index that matches most columns, and `any` keeps a write from
+ * walking the whole table to meet its rows.
+ */
+function asSought(cell: string, verb: Verb, at: number): string {
+  if (verb === 'select') return `(select ${cell})`;
+  return at === 0 ? `any(array[${cell}])` : cell;
 }
 
 /** A row as its statement takes it: the cells that pick it, then those to write. */
