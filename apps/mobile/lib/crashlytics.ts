@@ -2,11 +2,11 @@ import type * as Crashlytics from '@react-native-firebase/crashlytics';
 import Constants from 'expo-constants';
 
 // A build without the issuer's Firebase files has no Firebase in it to import.
-const sdk = (): typeof Crashlytics | undefined =>
+function sdk(): typeof Crashlytics | undefined {
+  if (!Constants.expoConfig?.extra?.crashReports) return undefined;
   // eslint-disable-next-line @typescript-eslint/no-require-imports
-  Constants.expoConfig?.extra?.crashReports
-    ? require('@react-native-firebase/crashlytics')
-    : undefined;
+  return require('@react-native-firebase/crashlytics');
+}
 
 export function recordCrash(error: Error): void {
   const crashlytics = sdk();
