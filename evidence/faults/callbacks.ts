@@ -1,6 +1,6 @@
 import type { Clients } from './cast';
 import type { Fault } from './deployments';
-import type { Dice } from './dice';
+import type { Dice } from '../dice';
 
 const CHARGES_TO_MUDDLE = 12;
 const MAX_DELAY_SECONDS = 3;

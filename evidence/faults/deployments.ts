@@ -7,7 +7,7 @@ import { startPostgres } from '@wallet/testkit/postgres';
 import { startProduct, type Product } from '@wallet/testkit/product';
 
 import { DatabaseProxy } from './database-proxy';
-import type { Dice } from './dice';
+import type { Dice } from '../dice';
 
 /** It breaks something, and resolves once that is mended. */
 export interface Fault {

@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { ReplyOf, RouteName, routes, TransactionType } from '@wallet/contract';
 import type { RouteAnswer, RouteClient, RouteRequest } from '@wallet/testkit';
 
-import type { Dice } from './dice';
+import type { Dice } from '../dice';
 
 const RETRY_DELAY_MS = 200;
 const MAX_TRIES = 600;

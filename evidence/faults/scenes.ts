@@ -4,7 +4,7 @@ import type { TransactionType } from '@wallet/contract';
 import { saleOf } from '@wallet/testkit';
 
 import type { Cast, Player } from './cast';
-import type { Dice } from './dice';
+import type { Dice } from '../dice';
 import type { Journal, Trace } from './journal';
 
 interface Stage extends Cast {

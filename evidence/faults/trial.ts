@@ -8,7 +8,7 @@ import { runCommand } from '@wallet/testkit/product';
 import { muddleCallbacks, settleTopups } from './callbacks';
 import { gatherCast } from './cast';
 import type { Deployment, Fault } from './deployments';
-import { Dice } from './dice';
+import { Dice } from '../dice';
 import { Journal } from './journal';
 import { playScene, topUp } from './scenes';
 import { verify } from './verify';

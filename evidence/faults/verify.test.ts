@@ -3,7 +3,7 @@ import { beforeAll, expect, test } from 'vitest';
 
 import { settleTopups } from './callbacks';
 import { gatherCast } from './cast';
-import { Dice } from './dice';
+import { Dice } from '../dice';
 import { Journal } from './journal';
 import { playScene, topUp } from './scenes';
 import { verify } from './verify';

@@ -1,5 +1,4 @@
-import type { List } from '@wallet/contract';
-
+import { readAll } from '../requests/pages';
 import type { Clients, Player } from './cast';
 import type { Answer, Entry, Trace } from './journal';
 
@@ -60,14 +59,6 @@ async function readTraces({ call }: Clients, as: Player): Promise<Trace[]> {
     traces.push(...messages.flatMap(({ mine, text }) => (mine ? { memberId, text } : [])));
   }
   return traces;
-}
-
-async function readAll<Item>(
-  readPage: (query: { cursor?: string }) => Promise<List<Item>>,
-  cursor?: string
-): Promise<Item[]> {
-  const { items, next } = await readPage({ cursor });
-  return next ? [...items, ...(await readAll(readPage, next))] : items;
 }
 
 function balanceAfter(traces: Trace[]): number {

@@ -17,6 +17,8 @@ export interface PlatformOptions {
   keyring: Keyring;
   log: Log;
   settings: Settings;
+  /** In place of real time, for a simulation that must replay exactly. */
+  clock?: Clock;
 }
 
 export interface Platform extends PlatformOptions {
@@ -37,7 +39,7 @@ export async function createPlatform(options: PlatformOptions): Promise<Platform
   const db = createQueryBuilder(() => driver.connect());
   const bulkSql = await BulkSql.describe(driver);
   const movableClock = settings.movableClock ? new MovableClock(db) : undefined;
-  const clock = movableClock ?? realClock;
+  const clock = options.clock ?? movableClock ?? realClock;
   const platform = {
     ...options,
     db,

@@ -1,0 +1,40 @@
+import {
+  API_PREFIX,
+  REQUEST_ID_HEADER,
+  routes,
+  type Problem,
+  type RouteName,
+} from '@wallet/contract';
+import { bearerOf, pathOf, type RouteRequest } from '@wallet/testkit/route-client';
+import { Pool } from 'undici';
+
+export interface Answer {
+  status: number;
+  body: unknown;
+}
+
+export const outcomeOf = ({ status, body }: Answer): string =>
+  status < 300 ? 'done' : (body as Problem).code;
+
+/** Far lighter than the testkit's client, which also holds each reply to its schema. */
+export function openClient(url: string) {
+  const pool = new Pool(url);
+
+  async function send<Name extends RouteName>(name: Name, request: RouteRequest<Name>) {
+    const { as, body, requestId } = request;
+    const response = await pool.request({
+      method: routes[name].method,
+      path: API_PREFIX + pathOf(routes[name], request),
+      headers: {
+        ...(as && bearerOf(as)),
+        ...(requestId && { [REQUEST_ID_HEADER]: requestId }),
+        'content-type': 'application/json',
+      },
+      body: JSON.stringify(body),
+    });
+    const text = await response.body.text();
+    return { status: response.statusCode, body: JSON.parse(text || '{}') as unknown };
+  }
+
+  return { send, close: () => pool.destroy() };
+}
