@@ -16,7 +16,7 @@ import allowances from './013-allowances';
 import office from './014-office';
 
 /** A released script never changes. A change to what is stored is a new script at the end. */
-const SCRIPTS = {
+export const SCRIPTS = {
   '001-platform': platform,
   '002-ledger': ledger,
   '003-outbox': outbox,
