@@ -119,6 +119,12 @@ export const wonField = () => number<Won>().strict().integer('amount_decimal');
 export const amountField = (range: { min: Won; max: Won }) =>
   wonField().min(range.min, 'amount_below_min').max(range.max, 'amount_above_max');
 
+/** The params of a path with one `:id`. */
+export const idParams = shape({ id: idField().required() });
+
+/** The query of a list that has no filter and pages by id. */
+export const pageQuery = shape({ cursor: idField() });
+
 /** A page of a list, newest first. `next` goes back as `?cursor=`. */
 export const listOf = <Item>(item: ISchema<Item>) =>
   shape({ items: array(item).required(), next: stringField().nullable().defined() });

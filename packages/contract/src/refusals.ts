@@ -1,13 +1,10 @@
 import { allowancesRefusals, type AllowancesFieldReason } from './api/allowances';
-import { chatRefusals, type ChatFieldReason } from './api/chat';
-import { couponsRefusals, type CouponsFieldReason } from './api/coupons';
-import { drawsRefusals, type DrawsFieldReason } from './api/draws';
-import { historyRefusals, type HistoryFieldReason } from './api/history';
+import { chatRefusals } from './api/chat';
+import { couponsRefusals } from './api/coupons';
 import { membershipRefusals, type MembershipFieldReason } from './api/membership';
-import { noticesRefusals, type NoticesFieldReason } from './api/notices';
 import { paymentsRefusals, type PaymentsFieldReason } from './api/payments';
 import { platformRefusals } from './api/platform';
-import { splitsRefusals, type SplitsFieldReason } from './api/splits';
+import type { SplitsFieldReason } from './api/splits';
 import { topupsRefusals, type TopupsFieldReason } from './api/topups';
 import { transfersRefusals, type TransfersFieldReason } from './api/transfers';
 import { walletRefusals } from './api/wallet';
@@ -20,12 +17,8 @@ export const REFUSAL_STATUS = {
   ...membershipRefusals,
   ...chatRefusals,
   ...transfersRefusals,
-  ...splitsRefusals,
-  ...drawsRefusals,
   ...allowancesRefusals,
   ...topupsRefusals,
-  ...historyRefusals,
-  ...noticesRefusals,
   ...paymentsRefusals,
   ...couponsRefusals,
 };
@@ -35,16 +28,11 @@ export type RefusalCode = keyof typeof REFUSAL_STATUS;
 export type FieldReason =
   | CommonFieldReason
   | MembershipFieldReason
-  | ChatFieldReason
   | TransfersFieldReason
   | SplitsFieldReason
-  | DrawsFieldReason
   | AllowancesFieldReason
   | TopupsFieldReason
-  | HistoryFieldReason
-  | NoticesFieldReason
-  | PaymentsFieldReason
-  | CouponsFieldReason;
+  | PaymentsFieldReason;
 
 /** Figures that let a refusal be put into exact words, such as `triesLeft`, `max` or `until`. */
 export interface RefusalFacts {

@@ -7,8 +7,10 @@ import {
   dateField,
   flagField,
   idField,
+  idParams,
   integerField,
   listOf,
+  pageQuery,
   pinField,
   shape,
   stringField,
@@ -17,8 +19,6 @@ import {
 import { TRANSFER_RANGE } from '../limits';
 import { defineRoutes } from '../route';
 import { addresseeSchema } from './chat';
-
-export * from '../allowance-dates';
 
 export const allowanceSchema = shape({
   id: idField().required(),
@@ -47,8 +47,6 @@ const termFields = {
   pin: pinField().required(),
 };
 
-const byId = shape({ id: idField().required() });
-
 /** `date_passed`: 09:00 in Seoul on that date has gone by. */
 export type AllowancesFieldReason = 'date_passed';
 
@@ -69,7 +67,7 @@ export const allowancesRoutes = defineRoutes({
     path: '/allowances',
     summary: 'The active allowances that the member gives',
     access: 'member',
-    query: shape({ cursor: idField() }),
+    query: pageQuery,
     reply: listOf(allowanceSchema),
   },
   readAllowance: {
@@ -77,7 +75,7 @@ export const allowancesRoutes = defineRoutes({
     path: '/allowances/:id',
     summary: 'One allowance that the member gives or gave',
     access: 'member',
-    params: byId,
+    params: idParams,
     reply: allowanceSchema,
   },
   editAllowance: {
@@ -86,7 +84,7 @@ export const allowancesRoutes = defineRoutes({
     summary: 'Change the amount or the schedule',
     access: 'member',
     requestId: 'required',
-    params: byId,
+    params: idParams,
     body: shape(termFields),
     reply: allowanceSchema,
   },
@@ -95,7 +93,7 @@ export const allowancesRoutes = defineRoutes({
     path: '/allowances/:id/cancel',
     summary: 'Stop an allowance',
     access: 'member',
-    params: byId,
+    params: idParams,
     reply: allowanceSchema,
   },
 });

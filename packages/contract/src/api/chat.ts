@@ -4,9 +4,11 @@ import {
   choiceField,
   flagField,
   idField,
+  idParams,
   instantField,
   integerField,
   listOf,
+  pageQuery,
   phoneField,
   proseField,
   shape,
@@ -130,10 +132,7 @@ const messagePage = {
   items: array(messageSchema).required(),
   next: stringField().nullable().defined(),
 };
-const byId = shape({ id: idField().required() });
 const seqText = () => stringField().matches(/^\d{1,9}$/);
-
-export type ChatFieldReason = never;
 
 export const chatRefusals = {
   to_self: 422,
@@ -160,7 +159,7 @@ export const chatRoutes = defineRoutes({
     path: '/threads',
     summary: 'Threads, by their latest message',
     access: 'member',
-    query: shape({ cursor: idField() }),
+    query: pageQuery,
     reply: listOf(threadSchema),
   },
   searchThreads: {
@@ -185,7 +184,7 @@ export const chatRoutes = defineRoutes({
     path: '/threads/:id',
     summary: 'One thread',
     access: 'member',
-    params: byId,
+    params: idParams,
     reply: threadSchema,
   },
   listMessages: {
@@ -193,7 +192,7 @@ export const chatRoutes = defineRoutes({
     path: '/threads/:id/messages',
     summary: 'A thread’s messages. The first page’s `revision` is where catching up starts',
     access: 'member',
-    params: byId,
+    params: idParams,
     query: shape({ cursor: seqText() }),
     reply: shape({ ...messagePage, revision: integerField().required() }),
   },
@@ -204,7 +203,7 @@ export const chatRoutes = defineRoutes({
       'Messages that are new or changed since a revision, oldest change first. ' +
       'The next `since` is `next` while there is one, and then the thread’s `revision`',
     access: 'member',
-    params: byId,
+    params: idParams,
     query: shape({ since: seqText().required() }),
     reply: shape({ ...messagePage, thread: threadSchema }),
   },
@@ -213,7 +212,7 @@ export const chatRoutes = defineRoutes({
     path: '/threads/:id/open-cards',
     summary: 'A thread’s pending cards, from both sides',
     access: 'member',
-    params: byId,
+    params: idParams,
     query: shape({ cursor: seqText() }),
     reply: listOf(messageSchema),
   },
@@ -236,7 +235,7 @@ export const chatRoutes = defineRoutes({
     path: '/threads/:id/read',
     summary: 'Mark the messages up to a `seq` as read. The mark never moves back',
     access: 'member',
-    params: byId,
+    params: idParams,
     body: shape({ seq: integerField().min(0).required() }),
   },
   blockThread: {
@@ -244,21 +243,21 @@ export const chatRoutes = defineRoutes({
     path: '/threads/:id/block',
     summary: 'Refuse this person’s messages, requests and money',
     access: 'member',
-    params: byId,
+    params: idParams,
   },
   unblockThread: {
     method: 'DELETE',
     path: '/threads/:id/block',
     summary: 'Lift a block',
     access: 'member',
-    params: byId,
+    params: idParams,
   },
   reportThread: {
     method: 'POST',
     path: '/threads/:id/report',
     summary: 'Open a case about this person for a support operator',
     access: 'member',
-    params: byId,
+    params: idParams,
     body: shape({ reason: choiceField(REPORT_REASONS).required() }),
   },
 });

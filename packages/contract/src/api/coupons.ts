@@ -4,8 +4,10 @@ import {
   choiceField,
   dateField,
   idField,
+  idParams,
   integerField,
   listOf,
+  pageQuery,
   pinField,
   shape,
   stringField,
@@ -35,8 +37,6 @@ export const ownedCouponSchema = shape({
 });
 export type OwnedCoupon = InferType<typeof ownedCouponSchema>;
 
-export type CouponsFieldReason = never;
-
 export const couponsRefusals = { coupon_expired: 409 } as const;
 
 export const couponsRoutes = defineRoutes({
@@ -45,7 +45,7 @@ export const couponsRoutes = defineRoutes({
     path: '/coupons',
     summary: 'The coupons and gift certificates on sale',
     access: 'member',
-    query: shape({ cursor: idField() }),
+    query: pageQuery,
     reply: listOf(couponProductSchema),
   },
   readCouponProduct: {
@@ -53,7 +53,7 @@ export const couponsRoutes = defineRoutes({
     path: '/coupons/:id',
     summary: 'One product on sale. Its price and terms never change',
     access: 'member',
-    params: shape({ id: idField().required() }),
+    params: idParams,
     reply: couponProductSchema,
   },
   buyCoupon: {
@@ -70,7 +70,7 @@ export const couponsRoutes = defineRoutes({
     path: '/my-coupons',
     summary: "The member's coupons, with their codes",
     access: 'member',
-    query: shape({ cursor: idField() }),
+    query: pageQuery,
     reply: listOf(ownedCouponSchema),
   },
   markCouponUsed: {
@@ -78,7 +78,7 @@ export const couponsRoutes = defineRoutes({
     path: '/my-coupons/:id/use',
     summary: 'Marks a coupon as used, for good',
     access: 'member',
-    params: shape({ id: idField().required() }),
+    params: idParams,
     reply: ownedCouponSchema,
   },
 });

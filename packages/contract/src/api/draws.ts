@@ -1,6 +1,6 @@
 import { array, type InferType } from 'yup';
 
-import { amountField, idField, instantField, pinField, shape, wonField } from '../fields';
+import { amountField, idField, idParams, instantField, pinField, shape, wonField } from '../fields';
 import { TRANSFER_RANGE } from '../limits';
 import { defineRoutes } from '../route';
 import { addresseeSchema, counterpartSchema } from './chat';
@@ -30,10 +30,6 @@ export const drawSchema = shape({
 });
 export type Draw = InferType<typeof drawSchema>;
 
-export type DrawsFieldReason = never;
-
-export const drawsRefusals = {} as const;
-
 export const drawsRoutes = defineRoutes({
   createDraw: {
     method: 'POST',
@@ -56,7 +52,7 @@ export const drawsRoutes = defineRoutes({
     path: '/draws/:id',
     summary: 'A stored draw. Only the owner sees it',
     access: 'member',
-    params: shape({ id: idField().required() }),
+    params: idParams,
     reply: drawSchema,
   },
 });

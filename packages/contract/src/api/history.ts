@@ -1,6 +1,6 @@
 import type { InferType } from 'yup';
 
-import { choiceField, idField, listOf, shape, stringField } from '../fields';
+import { choiceField, idField, idParams, listOf, shape, stringField } from '../fields';
 import { defineRoutes } from '../route';
 import { TRANSACTION_TYPES, transactionSchema } from './wallet';
 
@@ -11,10 +11,6 @@ export const historyLineSchema = transactionSchema.shape({
   threadId: idField().nullable().defined(),
 });
 export type HistoryLine = InferType<typeof historyLineSchema>;
-
-export type HistoryFieldReason = never;
-
-export const historyRefusals = {} as const;
 
 export const historyRoutes = defineRoutes({
   listTransactions: {
@@ -34,7 +30,7 @@ export const historyRoutes = defineRoutes({
     path: '/transactions/:id',
     summary: 'One line of History',
     access: 'session',
-    params: shape({ id: idField().required() }),
+    params: idParams,
     reply: historyLineSchema,
   },
 });

@@ -18,13 +18,6 @@ import type { SecretReason } from '../secrets';
 import { passwordField, ticketRefusals, ticketRoutes } from './tickets';
 import { LOCK_REASONS } from './wallet';
 
-export * from '../birth-date';
-export * from '../email';
-export * from '../name';
-export * from '../proofs';
-export * from '../secrets';
-export * from './tickets';
-
 export type MembershipFieldReason =
   | NameReason
   | BirthDateReason

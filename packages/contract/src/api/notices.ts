@@ -6,6 +6,7 @@ import {
   idField,
   instantField,
   listOf,
+  pageQuery,
   shape,
   stringField,
   wonField,
@@ -40,17 +41,13 @@ export const noticeSchema = shape({
 });
 export type Notice = InferType<typeof noticeSchema>;
 
-export type NoticesFieldReason = never;
-
-export const noticesRefusals = {} as const;
-
 export const noticesRoutes = defineRoutes({
   listNotices: {
     method: 'GET',
     path: '/notices',
-    summary: 'What happened while the member was away. If any notice is unread, the first is',
+    summary: 'What happened while the member was away. The unread ones come first',
     access: 'member',
-    query: shape({ cursor: idField() }),
+    query: pageQuery,
     reply: listOf(noticeSchema),
   },
   markNoticesRead: {

@@ -5,6 +5,7 @@ import {
   choiceField,
   flagField,
   idField,
+  idParams,
   instantField,
   integerField,
   listOf,
@@ -114,7 +115,6 @@ export const payTokenStateSchema = shape({
   expiresAt: instantField().required(),
   receipt: paymentReceiptSchema.nullable(),
 });
-export type PayTokenState = InferType<typeof payTokenStateSchema>;
 
 const billFields = {
   id: idField().required(),
@@ -150,8 +150,6 @@ export const paymentsRefusals = {
   merchant_suspended: 403,
   points_unavailable: 503,
 } as const;
-
-const byId = shape({ id: idField().required() });
 
 export const paymentsRoutes = defineRoutes({
   listMerchants: {
@@ -197,7 +195,7 @@ export const paymentsRoutes = defineRoutes({
     path: '/paytokens/:id',
     summary: 'Whether a pay code is still open, and the receipt once a till has used it',
     access: 'member',
-    params: byId,
+    params: idParams,
     reply: payTokenStateSchema,
   },
   readBill: {
@@ -205,7 +203,7 @@ export const paymentsRoutes = defineRoutes({
     path: '/bills/:id',
     summary: "The merchant and amount behind a merchant's QR, while it can be paid",
     access: 'member',
-    params: byId,
+    params: idParams,
     reply: billSchema,
   },
   payBill: {
@@ -214,7 +212,7 @@ export const paymentsRoutes = defineRoutes({
     summary: "Pays the till request behind a merchant's QR",
     access: 'member',
     requestId: 'required',
-    params: byId,
+    params: idParams,
     body: shape({ pin: pinField().required() }),
     reply: paymentReceiptSchema,
   },
@@ -242,7 +240,7 @@ export const paymentsRoutes = defineRoutes({
     path: '/pos/requests/:id',
     summary: 'How a stored request stands. Paid and expired are final',
     access: 'till',
-    params: byId,
+    params: idParams,
     reply: tillRequestSchema,
   },
 });

@@ -5,8 +5,10 @@ import {
   choiceField,
   flagField,
   idField,
+  idParams,
   instantField,
   listOf,
+  pageQuery,
   pinField,
   shape,
   stringField,
@@ -18,8 +20,6 @@ import { defineRoutes } from '../route';
 import type { SharesReason } from '../shares';
 import { addresseeFields, counterpartSchema, MONEY_STATUSES, namesOneAddressee } from './chat';
 import { noteField } from './transfers';
-
-export * from '../shares';
 
 /** The owner included. */
 export const SPLIT_PEOPLE = { min: 2, max: 20 };
@@ -54,11 +54,7 @@ export const splitGroupSchema = shape({
 });
 export type SplitGroup = InferType<typeof splitGroupSchema>;
 
-const byId = shape({ id: idField().required() });
-
 export type SplitsFieldReason = SharesReason;
-
-export const splitsRefusals = {} as const;
 
 export const splitsRoutes = defineRoutes({
   createSplit: {
@@ -86,7 +82,7 @@ export const splitsRoutes = defineRoutes({
     path: '/splits',
     summary: 'The splits that the member started',
     access: 'member',
-    query: shape({ cursor: idField() }),
+    query: pageQuery,
     reply: listOf(splitGroupSchema),
   },
   readSplit: {
@@ -94,7 +90,7 @@ export const splitsRoutes = defineRoutes({
     path: '/splits/:id',
     summary: 'Who has paid. Only the owner sees it',
     access: 'member',
-    params: byId,
+    params: idParams,
     reply: splitGroupSchema,
   },
   cancelSplit: {
@@ -102,7 +98,7 @@ export const splitsRoutes = defineRoutes({
     path: '/splits/:id/cancel',
     summary: 'Withdraw the requests that are still unpaid',
     access: 'member',
-    params: byId,
+    params: idParams,
     reply: splitGroupSchema,
   },
 });

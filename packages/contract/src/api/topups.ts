@@ -4,6 +4,7 @@ import {
   amountField,
   choiceField,
   idField,
+  idParams,
   instantField,
   listOf,
   pinField,
@@ -68,7 +69,7 @@ export const topupsRoutes = defineRoutes({
     path: '/funding-sources/:id',
     summary: 'Unlinks a bank account or card. A pending top-up from it still settles',
     access: 'member',
-    params: shape({ id: idField().required() }),
+    params: idParams,
   },
   topUp: {
     method: 'POST',

@@ -1,12 +1,20 @@
 import type { InferType } from 'yup';
 
-import { amountField, flagField, idField, listOf, pinField, proseField, shape } from '../fields';
+import {
+  amountField,
+  flagField,
+  idField,
+  idParams,
+  listOf,
+  pageQuery,
+  pinField,
+  proseField,
+  shape,
+} from '../fields';
 import { TRANSFER_RANGE } from '../limits';
 import { defineRoutes } from '../route';
 import { HOUR_MS, MINUTE_MS } from '../time';
 import { addresseeSchema, counterpartSchema, messageFields, messageSchema } from './chat';
-
-export * from '../cards';
 
 export const MAX_NOTE_CHARACTERS = 100;
 export const CARD_LIFETIME_MS = 168 * HOUR_MS;
@@ -37,7 +45,7 @@ const cardAct = {
   method: 'POST',
   access: 'member',
   requestId: 'optional',
-  params: shape({ id: idField().required() }),
+  params: idParams,
   reply: messageSchema,
 } as const;
 
@@ -81,7 +89,7 @@ export const transfersRoutes = defineRoutes({
     path: '/transfers/waiting',
     summary: 'Held money that waits for the member to claim it',
     access: 'member',
-    query: shape({ cursor: idField() }),
+    query: pageQuery,
     reply: listOf(cardDetailSchema),
   },
   readCard: {
@@ -89,7 +97,7 @@ export const transfersRoutes = defineRoutes({
     path: '/messages/:id',
     summary: 'One card, with what its receipt shows',
     access: 'member',
-    params: cardAct.params,
+    params: idParams,
     reply: cardDetailSchema,
   },
   claimCard: {
