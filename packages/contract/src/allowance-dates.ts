@@ -1,4 +1,4 @@
-import { after, DAY_MS, HOUR_MS, seoulDate, startOfSeoulDate } from './time';
+import { after, dayAfter, HOUR_MS, seoulDate, startOfSeoulDate } from './time';
 
 export const ALLOWANCE_SCHEDULES = ['once', 'weekly', 'monthly'] as const;
 export type AllowanceSchedule = (typeof ALLOWANCE_SCHEDULES)[number];
@@ -16,8 +16,6 @@ export interface AllowanceTiming {
 
 export const allowanceRunsAt = (date: string): Date =>
   after(startOfSeoulDate(date), ALLOWANCE_HOUR * HOUR_MS);
-
-export const dayAfter = (date: string): string => seoulDate(after(startOfSeoulDate(date), DAY_MS));
 
 const LONGEST_MONTH_DAYS = 31;
 

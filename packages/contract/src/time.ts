@@ -20,8 +20,18 @@ export const seoulMonth = (instant: Date): string => seoulDate(instant).slice(0,
 export const seoulTime = (instant: Date): string =>
   after(instant, SEOUL_OFFSET_MS).toISOString().slice(11, 16);
 
+/** `YYYY-MM-DD HH:mm` in Seoul. */
+export const seoulDateTime = (instant: Date): string =>
+  `${seoulDate(instant)} ${seoulTime(instant)}`;
+
 /** The instant at which a `YYYY-MM-DD` date begins in Seoul. */
 export const startOfSeoulDate = (date: string): Date => new Date(`${date}T00:00:00+09:00`);
+
+export const dayAfter = (date: string): string => seoulDate(after(startOfSeoulDate(date), DAY_MS));
+
+/** When the day's limits start afresh. */
+export const nextSeoulMidnight = (instant: Date): Date =>
+  startOfSeoulDate(dayAfter(seoulDate(instant)));
 
 /** Whether text is a `YYYY-MM-DD` date that the calendar has. */
 export function isCalendarDate(text: string): boolean {

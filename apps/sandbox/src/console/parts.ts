@@ -1,4 +1,3 @@
-import { seoulDate, seoulTime } from '@wallet/contract';
 import { html } from 'hono/html';
 
 /** What `html` makes. It escapes every value put into it but more of the same. */
@@ -9,8 +8,6 @@ type Tone = 'plain' | 'positive' | 'caution' | 'danger';
 export const chip = (tone: Tone, words: string) => html`<span class="chip ${tone}">${words}</span>`;
 
 export const banner = (tone: Tone, words: string) => html`<p class="banner ${tone}">${words}</p>`;
-
-export const when = (instant: Date): string => `${seoulDate(instant)} ${seoulTime(instant)}`;
 
 export const rows = <Item>(items: Item[], whenEmpty: string, draw: (item: Item) => Markup) =>
   items.length === 0

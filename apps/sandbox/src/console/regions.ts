@@ -1,4 +1,4 @@
-import { formatPhone, formatWon } from '@wallet/contract';
+import { formatPhone, formatWon, seoulDateTime } from '@wallet/contract';
 import { html } from 'hono/html';
 
 import type { Line } from '../carrier/lines';
@@ -8,7 +8,7 @@ import { MODE_CHOICES, readModes, type Party } from '../modes';
 import type { Credit } from '../points';
 import type { Charge } from '../provider';
 import { listTexts, type ReceivedText } from '../texts/inbox';
-import { chip, rows, when, type Markup } from './parts';
+import { chip, rows, type Markup } from './parts';
 
 const ROWS_SHOWN = 20;
 
@@ -60,14 +60,14 @@ export const REGIONS = {
       ${PARTY_NAMES.map(([party, name]) => modeChoices(party, name, modes[party]))}
     </div>`;
   },
-  clock: async ({ now }) => html`<p class="figure">${when(await now())}</p>`,
+  clock: async ({ now }) => html`<p class="figure">${seoulDateTime(await now())}</p>`,
 } satisfies Record<string, (context: Context) => Markup>;
 
 export type RegionName = keyof typeof REGIONS;
 
 const heading = (to: string, receivedAt: Date | string) =>
   html`<p class="row apart">
-    <b>${to}</b><span class="caption">${when(new Date(receivedAt))}</span>
+    <b>${to}</b><span class="caption">${seoulDateTime(new Date(receivedAt))}</span>
   </p>`;
 
 const bubble = (text: string) => html`<p class="bubble">${text}</p>`;
@@ -89,7 +89,7 @@ function lineRow(line: Line) {
         <b class="copy">${line.name}</b>
         ${chip('plain', line.carrier)} ${!line.checkable && chip('danger', 'cannot be checked')}
         ${line.changedHandsOn && chip('caution', `new holder ${line.changedHandsOn}`)}
-        ${line.simChangedAt && chip('caution', `SIM changed ${when(line.simChangedAt)}`)}
+        ${line.simChangedAt && chip('caution', `SIM changed ${seoulDateTime(line.simChangedAt)}`)}
       </p>
       <p class="caption">
         <span class="copy">${line.birthDate}</span> · <span class="copy">${phone}</span>

@@ -1,4 +1,4 @@
-import { formatPhone, parseBirthDate, seoulDate } from '@wallet/contract';
+import { formatPhone, parseBirthDate, seoulDate, seoulDateTime } from '@wallet/contract';
 import type { FastifyReply } from 'fastify';
 
 import { changeSim, findFreeNumber, setLine } from '../carrier/lines';
@@ -9,7 +9,7 @@ import { setModes } from '../modes';
 import type { Provider } from '../provider';
 import { explain, readTyped, toForm, type Form } from './forms';
 import { drawPage } from './page';
-import { banner, when, type Markup } from './parts';
+import { banner, type Markup } from './parts';
 import { REGIONS } from './regions';
 import { SCRIPT } from './script';
 import { STYLE } from './style';
@@ -40,7 +40,7 @@ const ACTIONS: Record<string, Action> = {
   },
   async advance({ wallet, now }, { seconds }) {
     await (await wallet).advanceClock(secondsField().required().validateSync(Number(seconds)));
-    return banner('positive', `Moved to ${when(await now())}.`);
+    return banner('positive', `Moved to ${seoulDateTime(await now())}.`);
   },
   async 'call-back'(_, form, provider) {
     const { status } = await provider.callBackAgain(form);

@@ -1,17 +1,11 @@
-import {
-  dayAfter,
-  MAX_NEW_NUMBERS_A_DAY,
-  seoulDate,
-  startOfSeoulDate,
-  type Phone,
-} from '@wallet/contract';
+import { MAX_NEW_NUMBERS_A_DAY, nextSeoulMidnight, seoulDate, type Phone } from '@wallet/contract';
 
 import type { Step } from '../ledger';
 import { refuse } from '../platform/refusal';
 import type { Services } from '../services';
 
 export function refuseUntilTomorrow(now: Date, max: number): never {
-  refuse('rate_limited', { max, until: startOfSeoulDate(dayAfter(seoulDate(now))).toISOString() });
+  refuse('rate_limited', { max, until: nextSeoulMidnight(now).toISOString() });
 }
 
 /** Keeps anyone from walking through the phone book to learn who is a member. */

@@ -1,7 +1,6 @@
 import { seoulDate, type ReportReason } from '@wallet/contract';
 
-import { numberKey, type Step } from '../ledger';
-import { newCase } from '../platform/cases';
+import { numberKey, openCaseOnce, type Step } from '../ledger';
 import { derivedId } from '../platform/ids';
 import { refuse } from '../platform/refusal';
 import type { SideRow } from './tables';
@@ -43,7 +42,6 @@ export async function report(step: Step, side: SideRow, reason: ReportReason): P
   const { threadId, ownerId: reporterId } = side;
   const memberId = side.peerId ?? refuse('members_only');
   const id = derivedId(threadId, `report ${reporterId} ${reason} ${seoulDate(step.now)}`);
-  if (await step.find('cases', { id })) return;
   const details = { reason, reporterId, threadId };
-  step.insert('cases', { ...newCase({ kind: 'report', memberId, details }, step.now), id });
+  await openCaseOnce(step, { id, kind: 'report', memberId, details });
 }

@@ -3,9 +3,8 @@ import {
   DAY_MS,
   HOUR_MS,
   MINUTE_MS,
+  nextSeoulMidnight,
   SECOND_MS,
-  seoulDate,
-  startOfSeoulDate,
   type TryLimit,
 } from '@wallet/contract';
 import ipaddr from 'ipaddr.js';
@@ -22,7 +21,7 @@ const WRONG_PASSWORDS_BEFORE_DELAY = 5;
 const FIRST_PASSWORD_DELAY_MS = 30 * SECOND_MS;
 const MAX_PASSWORD_DELAY_MS = 15 * MINUTE_MS;
 /** Within the longest delay, so that the ceiling makes nobody wait longer than that. */
-export const WRONG_PASSWORDS_CEILING = 50;
+const WRONG_PASSWORDS_CEILING = 50;
 
 export interface Attempt {
   /** Whose identity or password is tried, usually a number. */
@@ -43,7 +42,6 @@ const ownParts = ({ subject, purpose, address }: Attempt) => [subject, purpose, 
 
 type WindowEnd = (firstTryAt: Date) => Date;
 const inAnHour: WindowEnd = (now) => after(now, HOUR_MS);
-const atMidnight: WindowEnd = (now) => after(startOfSeoulDate(seoulDate(now)), DAY_MS);
 
 const quota = (limit: TryLimit, parts: string[], max: number, windowEnd: WindowEnd): Counter => ({
   limit,
@@ -64,8 +62,8 @@ export const mismatchCounters = (attempt: Attempt): Counters => ({
 });
 
 export const codeCounters = (attempt: Attempt): Counters => ({
-  own: quota('codes', ownParts(attempt), CODES_PER_DAY.own, atMidnight),
-  ceiling: quota('codes', [attempt.subject], CODES_PER_DAY.ceiling, atMidnight),
+  own: quota('codes', ownParts(attempt), CODES_PER_DAY.own, nextSeoulMidnight),
+  ceiling: quota('codes', [attempt.subject], CODES_PER_DAY.ceiling, nextSeoulMidnight),
 });
 
 /** Wrong passwords make the next try wait longer and longer, and never lock anything. */

@@ -1,3 +1,4 @@
+export { openCaseOnce } from './cases';
 export { createLedger, type Act, type Ledger, type MemberCall } from './ledger';
 export * from './members';
 export * from './movements';

@@ -1,4 +1,4 @@
-import { formatWon, groupDigits, seoulDate, seoulTime, type Language } from '@wallet/contract';
+import { formatWon, groupDigits, seoulDateTime, type Language } from '@wallet/contract';
 
 import type { Mail } from '../gateways';
 import type { TransactionRow } from '../ledger';
@@ -44,7 +44,7 @@ export function writeReceipt(
     `${words.amount}: ${formatWon(line.amount, language)}`,
     line.discount > 0 && `${words.discount}: ${formatWon(line.discount, language)}`,
     line.pointsEarned > 0 && `${words.points}: ${groupDigits(line.pointsEarned)}`,
-    `${words.time}: ${seoulDate(line.createdAt)} ${seoulTime(line.createdAt)}`,
+    `${words.time}: ${seoulDateTime(line.createdAt)}`,
     `${words.id}: ${line.id}`,
     `${words.support}: ${supportPhone}`,
   ];

@@ -1,7 +1,6 @@
 import { routes } from '@wallet/contract';
 
-import { memberKey } from '../ledger';
-import { newCase } from '../platform/cases';
+import { memberKey, openCaseOnce } from '../ledger';
 import type { Api } from '../platform/http/api';
 import { derivedId } from '../platform/ids';
 import { defineJob } from '../platform/jobs/job';
@@ -52,12 +51,10 @@ export function handlePointsCredits({ jobs, runner, keyring, gateways }: Service
   /** The receipt promised these points, so they are not dropped unseen. */
   function showOperator({ memberId, transactionId, points }: PointsOwed) {
     const details = { job: creditPoints.kind, transactionId, points };
-    const requestId = derivedId(transactionId, creditPoints.kind);
+    const id = derivedId(transactionId, creditPoints.kind);
     return runner.run({
       keys: [memberKey(memberId)],
-      once: { ownerId: transactionId, requestId, content: null },
-      decide: (step) =>
-        step.insert('cases', newCase({ kind: 'stuck_job', memberId, details }, step.now)),
+      decide: (step) => openCaseOnce(step, { id, kind: 'stuck_job', memberId, details }),
     });
   }
 

@@ -3,7 +3,7 @@ import {
   maskName,
   MAX_INVITATIONS_A_DAY,
   seoulDate,
-  seoulTime,
+  seoulDateTime,
   type Language,
   type MessageKind,
   type Won,
@@ -52,7 +52,7 @@ export function invite(
 
   const { name, language } = step.member(side.ownerId);
   const word = WORDING[language][card.kind === 'money' ? 'money' : 'request'];
-  const deadline = `${seoulDate(expiresAt)} ${seoulTime(expiresAt)}`;
+  const deadline = seoulDateTime(expiresAt);
   const invitationId = queueText(step, {
     to: side.waitingPhone,
     body: word(maskName(name), formatWon(card.amount, language), deadline),

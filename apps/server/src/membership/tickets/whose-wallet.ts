@@ -1,8 +1,7 @@
 import { isSameName, maskName, maskPhone, seoulDate, type Phone } from '@wallet/contract';
 
 import { holderOf, type MatchedLine, type View } from '../../identity';
-import type { Member, Step } from '../../ledger';
-import { newCase } from '../../platform/cases';
+import { openCaseOnce, type Member, type Step } from '../../ledger';
 import { derivedId, newId } from '../../platform/ids';
 import { refuse } from '../../platform/refusal';
 import { loadMembership } from '../membership';
@@ -69,10 +68,7 @@ export async function requireLine(step: Step, ticket: TicketRow, line: MatchedLi
 /** The carrier vouches for someone else on a member's line, yet says that it was not recycled. */
 async function dispute(step: Step, holder: Member, line: MatchedLine): Promise<never> {
   const id = derivedId(holder.id, `line dispute on ${seoulDate(step.now)}`);
-  if (!(await step.find('cases', { id }))) {
-    const details = { number: maskPhone(line.phone), verifiedName: maskName(line.name) };
-    const opened = newCase({ kind: 'line_dispute', memberId: holder.id, details }, step.now);
-    step.evenIfRefused.insert('cases', { ...opened, id });
-  }
+  const details = { number: maskPhone(line.phone), verifiedName: maskName(line.name) };
+  await openCaseOnce(step, { id, kind: 'line_dispute', memberId: holder.id, details });
   refuse('line_disputed');
 }

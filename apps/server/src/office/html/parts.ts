@@ -1,4 +1,4 @@
-import { formatWon, seoulDate, seoulTime } from '@wallet/contract';
+import { formatWon, seoulDateTime } from '@wallet/contract';
 import { html } from 'hono/html';
 
 /** Markup. Whatever else goes into an `html` template is escaped. */
@@ -8,7 +8,7 @@ export type Content = Html | string | number | false | null | undefined | Conten
 export const money = (amount: number): string => formatWon(amount, 'en');
 
 export const moment = (at: Date): Html =>
-  html`<time datetime="${at.toISOString()}">${seoulDate(at)} ${seoulTime(at)}</time>`;
+  html`<time datetime="${at.toISOString()}">${seoulDateTime(at)}</time>`;
 
 /** `transfer_out` reads "Transfer out", and `transactionId` "Transaction id". */
 export const inWords = (name: string): string =>
