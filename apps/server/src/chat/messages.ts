@@ -46,7 +46,7 @@ export function postMessage(step: Step, pair: Pair, content: NewMessage): Messag
   return message;
 }
 
-/** Whoever writes to, sends to or asks a member shows them their name. */
+/** Notes a message on its recipient's side. From then on they see the sender's name unmasked. */
 export function receive(side: SideRow, lastMessageId: string): void {
   side.lastMessageId = lastMessageId;
   side.unread++;

@@ -16,7 +16,7 @@ export interface Pair {
 type SideIdentity = Pick<SideRow, 'threadId' | 'ownerId'> &
   ({ peerId: string } | { waitingPhone: Phone });
 
-/** It is stored with its thread's first message. */
+/** A side that is not stored yet. `advance` inserts it along with the thread's first message. */
 export const newSide = (identity: SideIdentity): SideRow => ({
   peerId: null,
   waitingPhone: null,

@@ -6,23 +6,7 @@ import { counterpartIn, postMessage, type Pair } from '../chat';
 import type { Step } from '../ledger';
 import { newId } from '../platform/ids';
 import { openCard } from '../transfers';
-
-export interface DrawRow {
-  ownerId: string;
-  id: string;
-  amount: Won;
-  /** Each other participant's result card. */
-  cardIds: string[];
-  /** The payer's result card, or null if the owner pays. */
-  pickedCardId: string | null;
-  createdAt: Date;
-}
-
-declare module '../platform/database/tables' {
-  interface Tables {
-    draws: DrawRow;
-  }
-}
+import type { DrawRow } from './tables';
 
 type ResultCard = Pick<CardDetail, 'id' | 'threadId' | 'counterpart'>;
 

@@ -11,7 +11,7 @@ const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 const HASHES_AT_ONCE = availableParallelism() >= 4 ? 2 : 1;
 export const MAX_WAITING_HASHES = { strangers: 512, knownCaller: 64 };
 
-// The cores belong to the process, so these do too.
+// Shared by every server in the process, as they share its cores.
 const turns = new Semaphore(HASHES_AT_ONCE);
 const waiting = new Map<string | undefined, number>();
 

@@ -1,23 +1,6 @@
-import { sweepTries } from '../identity';
-import type { Api } from '../platform/http/api';
-import type { Services } from '../services';
-import { mountAnnouncements } from './announcements';
-import { mountLogin } from './login';
-import { mountProfile } from './profile';
-import { mountSessions } from './sessions';
-import { mountTickets } from './tickets/routes';
-
 export { hashPassword } from './hashing';
 export * from './operator-acts';
 export { checkPassword } from './passwords';
 export { readProfile } from './profile';
+export { mountMembership } from './routes';
 export type * from './tables';
-
-export function mountMembership(api: Api, services: Services): void {
-  mountSessions(api, services);
-  mountLogin(api, services);
-  mountTickets(api, services);
-  mountProfile(api, services);
-  mountAnnouncements(services);
-  sweepTries(services);
-}

@@ -8,7 +8,8 @@ import type { Services } from '../services';
 import { lockWallet } from './locks';
 import { loadMembership, type Membership } from './membership';
 import { checkMemberPassword } from './passwords';
-import { cancelPermit, endSession, holdsSession, startSession } from './sessions';
+import { cancelPermit } from './permits';
+import { endSession, holdsSession, startSession } from './sessions';
 
 /** The acts that need only the password, and so no ticket: logging in and locking. */
 export function mountLogin(api: Api, services: Services): void {

@@ -5,7 +5,6 @@ import type { Api } from '../platform/http/api';
 import { fingerprint } from '../platform/ids';
 import { refuse } from '../platform/refusal';
 import type { Services } from '../services';
-import { announce } from './announcements';
 import { changeMembership, type Membership } from './membership';
 import type { SessionRow } from './tables';
 
@@ -43,13 +42,6 @@ export function startSession(changes: Changes, membership: Membership, token: st
     lastSeenAt: changes.now,
   });
   changeMembership(changes, membership, { sessionFingerprint });
-}
-
-/** A member who knows the password needs no permit, so it was somebody else who asked for it. */
-export function cancelPermit(changes: Changes, membership: Membership): void {
-  if (!membership.permitOpensAt) return;
-  changeMembership(changes, membership, { permitOpensAt: null });
-  announce(changes, membership, 'permit_cancelled');
 }
 
 export function mountSessions(api: Api, { find, db, clock, runner, sweeper }: Services): void {

@@ -1,3 +1,3 @@
-export { notify, type NewNotice } from './notify';
+export { notify } from './notify';
 export { queueReceipt } from './receipts';
 export { mountNotices } from './routes';

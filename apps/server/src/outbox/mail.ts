@@ -18,7 +18,7 @@ export function queueMail(changes: Changes, mail: OutgoingMail): void {
   changes.schedule(sendMail, mail);
 }
 
-export function mountMail({ jobs, gateways, settings }: Services): void {
+export function handleMail({ jobs, gateways, settings }: Services): void {
   jobs.handle(sendMail, {
     concurrency: MAILS_AT_ONCE,
     giveUp: { afterAttempts: MAX_ATTEMPTS },

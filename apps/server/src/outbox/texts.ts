@@ -59,7 +59,7 @@ export function withdrawText(step: Step, { id, phone }: Pick<TextRow, 'id' | 'ph
   step.update('texts', { id }, { deadline: step.now });
 }
 
-export function mountTexts(services: Services): void {
+export function handleTexts(services: Services): void {
   const { db, find, jobs, sweeper, gateways, clock } = services;
 
   jobs.handle(sendText, {

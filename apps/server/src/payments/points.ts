@@ -1,10 +1,6 @@
-import { routes } from '@wallet/contract';
-
 import { memberKey, openCaseOnce } from '../ledger';
-import type { Api } from '../platform/http/api';
 import { derivedId } from '../platform/ids';
 import { defineJob } from '../platform/jobs/job';
-import { refuse, refuseField } from '../platform/refusal';
 import type { Services } from '../services';
 
 /** About three days of growing delays. */
@@ -19,33 +15,6 @@ interface PointsOwed {
 }
 
 export const creditPoints = defineJob<PointsOwed>('credit_points');
-
-export function mountPointsCards(api: Api, { act, find, keyring, gateways }: Services): void {
-  api.handle(routes.readPointsCard, async ({ caller: { memberId } }) => ({
-    last4: (await find('pointsCards', { memberId }))?.last4 ?? null,
-  }));
-
-  api.handle(routes.linkPointsCard, async (call) => {
-    const { number } = call.body;
-    const answer = await gateways.points.checkCard(number);
-    if (answer === 'invalid') refuseField('number', 'number_refused');
-    if (answer === 'unavailable') refuse('points_unavailable');
-
-    const last4 = number.slice(-4);
-    const sealedNumber = await keyring.seal(number);
-    return act(call, {
-      decide(step, { id: memberId }) {
-        step.delete('pointsCards', { memberId });
-        step.insert('pointsCards', { memberId, last4, sealedNumber });
-        return { last4 };
-      },
-    });
-  });
-
-  api.handle(routes.unlinkPointsCard, (call) =>
-    act(call, { decide: (step, { id: memberId }) => step.delete('pointsCards', { memberId }) })
-  );
-}
 
 export function handlePointsCredits({ jobs, runner, keyring, gateways }: Services): void {
   /** The receipt promised these points, so they are not dropped unseen. */

@@ -1,23 +1,7 @@
-import type { CardDetail, SplitGroup, SplitShare, Won } from '@wallet/contract';
+import type { CardDetail, SplitGroup, SplitShare } from '@wallet/contract';
 
 import { readCard, type Viewer } from '../chat';
-
-/** Who has paid is not stored here: the cards say, so the two cannot disagree. */
-export interface SplitRow {
-  ownerId: string;
-  id: string;
-  total: Won;
-  ownerAmount: Won;
-  note: string | null;
-  cardIds: string[];
-  createdAt: Date;
-}
-
-declare module '../platform/database/tables' {
-  interface Tables {
-    splits: SplitRow;
-  }
-}
+import type { SplitRow } from './tables';
 
 type ShareCard = Pick<CardDetail, 'id' | 'threadId' | 'amount' | 'moneyStatus' | 'counterpart'>;
 

@@ -55,7 +55,7 @@ function requireOffered(card: Message, act: Act, now: Date): void {
 }
 
 function claim(step: Step, locked: LockedCard, recipient: Member): Card {
-  // A thief may have sent it. Five wrong PINs alone suggest no such thing.
+  // An owner's or operator's lock may mean that a thief sent this money. A PIN lock does not.
   const { lockReasons } = step.member(locked.card.senderId);
   if (lockReasons.some((reason) => reason !== 'pin')) refuse('card_unavailable');
 

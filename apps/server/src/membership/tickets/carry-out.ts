@@ -8,7 +8,8 @@ import { noteSecurityChange, textNews } from '../announcements';
 import { closeWallet } from '../closing';
 import { lockWallet, unlockWallet } from '../locks';
 import { changeMembership, loadMembership, type Membership } from '../membership';
-import { cancelPermit, holdsLiveSession, startSession } from '../sessions';
+import { cancelPermit } from '../permits';
+import { holdsLiveSession, startSession } from '../sessions';
 import type { TicketRow } from '../tables';
 import { known, sessionTokenOf, type TicketCaller } from './ticket';
 

@@ -1,15 +1,13 @@
-import { after, DAY_MS, PROOF_TABLE } from '@wallet/contract';
+import { PROOF_TABLE } from '@wallet/contract';
 
 import { requireActive, requirePinTries, type Step } from '../../ledger';
 import { refuse } from '../../platform/refusal';
 import { requireClosable } from '../closing';
 import { loadMembership, type Membership } from '../membership';
+import { requireOpenPermit } from '../permits';
 import type { TicketRow } from '../tables';
 import { known } from './ticket';
 import { requireLine } from './whose-wallet';
-
-/** An unused permit must not wait for ever for whoever next holds the phone. */
-const PERMIT_LIFE_MS = 7 * DAY_MS;
 
 /** A ticket that a session opened is worth no more than that session. */
 export async function requireOpeningSession(step: Step, ticket: TicketRow): Promise<void> {
@@ -37,12 +35,7 @@ export async function requirePossible(step: Step, ticket: TicketRow): Promise<vo
   if (purpose === 'close') await requireClosable(step, member);
 }
 
-function requireOpenPermit({ permitOpensAt }: Membership, now: Date): void {
-  if (!permitOpensAt || now >= after(permitOpensAt, PERMIT_LIFE_MS)) refuse('permit_required');
-  if (now < permitOpensAt) refuse('permit_required', { opensAt: permitOpensAt.toISOString() });
-}
-
-/** A phone may remember the password, and with that its finder could have set a PIN of their own. */
+/** A lost phone may fill in the password, so a PIN set during the lock may be its finder's. */
 function requireOwnerMayUnlock({ member: { lockReasons }, pinNewerThanLock }: Membership): void {
   if (!lockReasons.includes('owner')) refuse('no_owner_lock', { lockReasons });
   if (pinNewerThanLock) refuse('pin_newer_than_lock');

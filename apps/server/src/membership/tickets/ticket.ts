@@ -74,7 +74,7 @@ export function saveTicket(changes: Changes, ticket: TicketRow): TicketRow {
   return ticket;
 }
 
-/** Neither a stolen database nor a ticket that has expired is enough to make this. */
+/** It takes the caller's secret and the stored salt, so neither of them alone gives a session. */
 export const sessionTokenOf = (secret: string, tokenSalt: string): string =>
   fingerprint(`${tokenSalt}.${secret}`);
 
