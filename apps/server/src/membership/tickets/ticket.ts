@@ -5,7 +5,6 @@ import {
   TICKET_LIFE_MS,
   type TicketProgress,
 } from '@wallet/contract';
-import { min } from 'date-fns/min';
 
 import { codeExpiresAt, codeResendAt, deliveryOf, type View } from '../../identity';
 import type { Changes, Key, Step } from '../../ledger';
@@ -84,11 +83,12 @@ export async function progressOf(
   ticket: TicketRow
 ): Promise<TicketProgress> {
   const { purpose, questions, next, code, tokenSalt, pausedUntil, expiresAt } = ticket;
+  const deadline = code && codeExpiresAt(code) < expiresAt ? codeExpiresAt(code) : expiresAt;
   return {
     purpose,
     questions,
     next,
-    expiresAt: (code ? min([codeExpiresAt(code), expiresAt]) : expiresAt).toISOString(),
+    expiresAt: deadline.toISOString(),
     code: code
       ? {
           resendAt: codeResendAt(code).toISOString(),
