@@ -2,8 +2,9 @@ import { dayAfter } from '@wallet/contract';
 import { freshPhone, topUp } from '@wallet/testkit';
 import { afterEach, describe, expect, it } from 'vitest';
 
-import { DAY_SECONDS, useChat } from '../chat/testing';
+import { useChat } from '../chat/testing';
 import { addLock } from '../ledger';
+import { DAY_SECONDS } from '../testing';
 import { runAllowance } from './schedule';
 
 const chat = useChat();

@@ -4,7 +4,8 @@ import { formatPhone, maskPhone } from '@wallet/contract';
 import { freshPhone, seedThreads } from '@wallet/testkit';
 import { describe, expect, it } from 'vitest';
 
-import { DAY_SECONDS, times, useChat } from './testing';
+import { atOnce, DAY_SECONDS } from '../testing';
+import { useChat } from './testing';
 
 const chat = useChat();
 const { world, member, say, send, ask, act, lookUp, threadOf, threadsOf, messagesOf, inThread } =
@@ -16,7 +17,7 @@ const badgeOf = async (as) => (await world.call('readChatBadge', { as })).unread
 describe('a thread', () => {
   it('is one for a pair, even when both start it at once', async () => {
     const [minsu, seoyeon] = await two();
-    const sent = await times(10, (at) =>
+    const sent = await atOnce(10, (at) =>
       at % 2 ? say(minsu, seoyeon, 'a') : say(seoyeon, minsu, 'b')
     );
 
@@ -77,7 +78,7 @@ describe('a text', () => {
   it('arrives once however often its request id is sent', async () => {
     const [minsu, seoyeon] = await two();
     const requestId = randomUUID();
-    const [first] = await times(5, () => say(minsu, seoyeon, 'once', requestId));
+    const [first] = await atOnce(5, () => say(minsu, seoyeon, 'once', requestId));
     expect(await messagesOf(minsu, first)).toMatchObject([{ requestId }]);
     expect(await messagesOf(seoyeon, first)).toMatchObject([{ requestId: null }]);
   });
@@ -205,7 +206,7 @@ describe('read marks', () => {
 describe('paging', () => {
   it('neither skips nor repeats messages while more arrive', async () => {
     const [minsu, seoyeon] = await two();
-    const sent = await times(70, (at) => say(minsu, seoyeon, `${at}`));
+    const sent = await atOnce(70, (at) => say(minsu, seoyeon, `${at}`));
 
     const seqs = [];
     let cursor;
@@ -223,7 +224,7 @@ describe('paging', () => {
 
   it('lists threads by their latest message, and searches past the first page', async () => {
     const as = await member();
-    const cards = await times(35, () => ask(as, { phone: freshPhone() }, 1000));
+    const cards = await atOnce(35, () => ask(as, { phone: freshPhone() }, 1000));
     const latest = await ask(as, cards[3], 2000);
 
     const threads = await threadsOf(as);
@@ -276,9 +277,9 @@ describe('paging', () => {
     const changesSince = (since) =>
       world.call('listThreadChanges', inThread(seoyeon, open, { query: { since: String(since) } }));
 
-    await times(20, () => say(minsu, seoyeon, 'before'));
+    await atOnce(20, () => say(minsu, seoyeon, 'before'));
     await act(seoyeon, 'decline', declined);
-    await times(20, () => say(minsu, seoyeon, 'after'));
+    await atOnce(20, () => say(minsu, seoyeon, 'after'));
 
     const first = await changesSince(revision);
     const second = await changesSince(first.next);
@@ -323,7 +324,7 @@ describe('blocking and reporting', () => {
   it('opens one case for a report, however often it is tapped', async () => {
     const [pest, seoyeon] = await two();
     const message = await say(pest, seoyeon, 'hi');
-    await times(3, () =>
+    await atOnce(3, () =>
       world.call('reportThread', inThread(seoyeon, message, { body: { reason: 'fraud' } }))
     );
 

@@ -4,7 +4,6 @@ import {
   startOfSeoulDate,
   type CardAct,
   type List,
-  type Problem,
   type RouteName,
 } from '@wallet/contract';
 import {
@@ -13,29 +12,12 @@ import {
   topUp,
   useWorld,
   type Joiner,
-  type RouteAnswer,
   type RouteRequest,
   type TestMember,
 } from '@wallet/testkit';
 import { beforeAll, expect } from 'vitest';
 
 import type { Member, Step } from '../ledger';
-
-export const DAY_SECONDS = 24 * 60 * 60;
-export const WEEK_SECONDS = 7 * DAY_SECONDS;
-
-export const times = <Result>(count: number, run: (at: number) => Promise<Result>) =>
-  Promise.all(Array.from({ length: count }, (_, at) => run(at)));
-
-/** How many answers there are of each code, a success counting as `done`. */
-export function tally(answers: RouteAnswer[]) {
-  const counts: Record<string, number> = {};
-  for (const { body } of answers) {
-    const { code = 'done' } = body as Partial<Problem>;
-    counts[code] = (counts[code] ?? 0) + 1;
-  }
-  return counts;
-}
 
 type InThread = { threadId: string };
 /** A person, or any message of a thread. */

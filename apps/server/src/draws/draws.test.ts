@@ -4,7 +4,8 @@ import { freshPhone } from '@wallet/testkit';
 import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
 
-import { times, useChat } from '../chat/testing';
+import { useChat } from '../chat/testing';
+import { atOnce } from '../testing';
 
 const { world, member, messagesOf } = useChat();
 
@@ -61,7 +62,7 @@ describe('a draw', () => {
   it('is stored for its owner and cannot be rolled again', async () => {
     const [owner, ...friends] = await three();
     const requestId = crypto.randomUUID();
-    const [draw, ...repeats] = await times(10, () =>
+    const [draw, ...repeats] = await atOnce(10, () =>
       world.call('createDraw', drawing(owner, friends, requestId))
     );
     const params = { id: draw.id };
@@ -84,7 +85,7 @@ describe('a draw', () => {
     const [owner, ...friends] = await three();
     const rolls = fc.sample(fc.noBias(fc.nat()), { seed: 36, numRuns: DRAWS });
     vi.spyOn(crypto, 'randomInt').mockImplementation((bound) => rolls.pop() % bound);
-    const draws = await times(DRAWS, () => world.call('createDraw', drawing(owner, friends)));
+    const draws = await atOnce(DRAWS, () => world.call('createDraw', drawing(owner, friends)));
 
     const fairShare = DRAWS / 3;
     const chiSquared = [owner, ...friends]

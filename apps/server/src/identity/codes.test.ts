@@ -2,7 +2,8 @@ import { after, DAY_MS, seoulDate, startOfSeoulDate } from '@wallet/contract';
 import { join, useWorld } from '@wallet/testkit';
 import { afterEach, describe, expect, it } from 'vitest';
 
-import { atOnce, DAY, MINUTE, otherThan, tally } from './testing';
+import { atOnce, DAY_SECONDS, MINUTE_SECONDS, tally } from '../testing';
+import { otherThan } from './testing';
 
 const world = useWorld();
 afterEach(() => world.sandbox.resetModes());
@@ -56,7 +57,7 @@ describe('a one-time code', () => {
     expect(Date.parse(expiresAt) - Date.parse(sent.resendAt)).toBe(150_000);
     expect((await enter('12345')).body).toMatchObject({ reason: 'code_digits' });
 
-    await world.sandbox.advance(3 * MINUTE);
+    await world.sandbox.advance(3 * MINUTE_SECONDS);
     expect((await enter(await latestCode())).body).toMatchObject({ code: 'code_expired' });
     expect((await read()).code.triesLeft).toBe(5);
   });
@@ -67,10 +68,10 @@ describe('a one-time code', () => {
     const first = await latestCode();
     await enter(otherThan(first));
 
-    await world.sandbox.advance(2 * MINUTE);
+    await world.sandbox.advance(2 * MINUTE_SECONDS);
     expect((await resend()).body).toMatchObject({ code: { triesLeft: 4 } });
     expect((await enter(first)).body).toMatchObject({ code: 'wrong_code', triesLeft: 3 });
-    await world.sandbox.advance(2 * MINUTE);
+    await world.sandbox.advance(2 * MINUTE_SECONDS);
     expect((await enter(await latestCode())).status).toBe(200);
   });
 
@@ -100,7 +101,7 @@ describe('a one-time code', () => {
     expect((await resend()).body).toMatchObject({ limit: 'codes', until });
     expect(await world.sandbox.texts(line.phone)).toHaveLength(10);
 
-    await world.sandbox.advance(DAY);
+    await world.sandbox.advance(DAY_SECONDS);
     expect(await world.services.db.selectFrom('tries').selectAll().execute()).toEqual([]);
     await world.call('joinIdentity', { body: line });
   });
@@ -122,7 +123,7 @@ describe('a one-time code', () => {
     expect(stored).toContain('send_text');
 
     await world.sandbox.resetModes();
-    await world.sandbox.advance(MINUTE);
+    await world.sandbox.advance(MINUTE_SECONDS);
     expect(stored).not.toMatch(new RegExp(`\\b${await latestCode()}\\b`));
   });
 });

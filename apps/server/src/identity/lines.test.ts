@@ -1,13 +1,13 @@
 import { actByLine, join, proveLine, topUp, useWorld } from '@wallet/testkit';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
-import { DAY } from './testing';
+import { DAY_SECONDS } from '../testing';
 
 const world = useWorld();
 afterEach(() => world.sandbox.resetModes());
 
 async function recycle({ phone }, holder = { name: '새주인' }) {
-  await world.sandbox.advance(DAY);
+  await world.sandbox.advance(DAY_SECONDS);
   return world.sandbox.addLine({ ...holder, phone, newHolder: true });
 }
 const lookUp = (as, { phone }) => world.call('lookUpRecipient', { as, body: { phone } });
@@ -48,13 +48,13 @@ describe('a recycled number', () => {
   it('is noticed by a sender once the last check is over 30 days old', async () => {
     const [kept, lost] = [await join(world), await join(world)];
     await recycle(lost);
-    await world.sandbox.advance(28 * DAY);
+    await world.sandbox.advance(28 * DAY_SECONDS);
     const sender = await join(world);
     const recycledSince = vi.spyOn(world.services.gateways.carrier, 'recycledSince');
     expect(await lookUp(sender, lost)).toMatchObject({ member: true });
     expect(recycledSince).not.toHaveBeenCalled();
 
-    await world.sandbox.advance(DAY + 1);
+    await world.sandbox.advance(DAY_SECONDS + 1);
     expect(await lookUp(sender, lost)).toMatchObject({ member: false });
     expect(await lookUp(sender, kept)).toMatchObject({ member: true });
     await lookUp(sender, kept);
@@ -64,7 +64,7 @@ describe('a recycled number', () => {
   it('leaves the masked name as the guard while the carrier is down', async () => {
     const old = await join(world, { name: '김민수' });
     await recycle(old);
-    await world.sandbox.advance(30 * DAY);
+    await world.sandbox.advance(30 * DAY_SECONDS);
     const sender = await join(world);
 
     await world.sandbox.setModes({ carrier: 'down' });

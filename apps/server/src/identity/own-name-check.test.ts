@@ -2,8 +2,9 @@ import { LINE_PURPOSES } from '@wallet/contract';
 import { answerAll, freshPhone, join, proveLine, startWorld, useWorld } from '@wallet/testkit';
 import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
+import { atOnce, HOUR_SECONDS, tally } from '../testing';
 import { CODES_PER_DAY, mismatchCounters, MISMATCHES_PER_HOUR } from './limits';
-import { atOnce, BEHIND_PROXY, from, HOUR, otherThan, tally } from './testing';
+import { BEHIND_PROXY, from, otherThan } from './testing';
 
 const world = useWorld(BEHIND_PROXY);
 afterEach(() => world.sandbox.resetModes());
@@ -101,7 +102,7 @@ describe('the limit on mismatches', () => {
       until: expect.any(String),
     });
 
-    await world.sandbox.advance(HOUR);
+    await world.sandbox.advance(HOUR_SECONDS);
     expect((await check(line)).status).toBe(200);
   });
 

@@ -2,7 +2,8 @@ import { seoulDate } from '@wallet/contract';
 import { answerAll, join, proveLine, useWorld } from '@wallet/testkit';
 import { describe, expect, it } from 'vitest';
 
-import { atOnce, CHOICES, MINUTE, otherThan, tally } from './testing';
+import { atOnce, MINUTE_SECONDS, tally } from '../testing';
+import { CHOICES, otherThan } from './testing';
 
 const world = useWorld();
 const { newPassword, newPin, email } = CHOICES;
@@ -82,9 +83,9 @@ describe('joining', () => {
 
   it('ends a ticket after 30 minutes, and clears it away', async () => {
     const { ticket } = await upToEmail(await world.sandbox.addLine());
-    await world.sandbox.advance(29 * MINUTE);
+    await world.sandbox.advance(29 * MINUTE_SECONDS);
     await world.call('readTicket', { body: { ticket } });
-    await world.sandbox.advance(MINUTE);
+    await world.sandbox.advance(MINUTE_SECONDS);
 
     await expect(answer(ticket, { email })).rejects.toMatchObject({ code: 'join_restart' });
     expect(await world.services.db.selectFrom('tickets').selectAll().execute()).toEqual([]);

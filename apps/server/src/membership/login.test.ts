@@ -1,7 +1,8 @@
 import { actBySession, freshPhone, join, logIn, useWorld } from '@wallet/testkit';
 import { describe, expect, it, vi } from 'vitest';
 
-import { atOnce, BEHIND_PROXY, CHOICES, DAY, from, MINUTE, tally, WRONG_PASSWORD } from './testing';
+import { atOnce, DAY_SECONDS, MINUTE_SECONDS, tally } from '../testing';
+import { BEHIND_PROXY, CHOICES, from, WRONG_PASSWORD } from './testing';
 
 const world = useWorld(BEHIND_PROXY);
 
@@ -55,7 +56,7 @@ describe('logging in', () => {
 
     expect((await tryLogin(member, member.password)).status).toBe(429);
     await world.call('lock', { as: member, body: { password: member.password } });
-    await world.sandbox.advance(15 * MINUTE);
+    await world.sandbox.advance(15 * MINUTE_SECONDS);
     expect((await tryLogin(member, member.password)).status).toBe(200);
   });
 });
@@ -94,10 +95,10 @@ describe('a session', () => {
   it('lasts while it is used, and ends after 30 idle days', async () => {
     const member = await join(world);
     for (const days of [29, 29]) {
-      await world.sandbox.advance(days * DAY);
+      await world.sandbox.advance(days * DAY_SECONDS);
       await world.call('readMe', { as: member });
     }
-    await world.sandbox.advance(30 * DAY);
+    await world.sandbox.advance(30 * DAY_SECONDS);
 
     expect(await world.refusal('readMe', { as: member })).toEqual({
       status: 401,

@@ -5,15 +5,8 @@ import { beforeAll, describe, expect, it } from 'vitest';
 
 import { liftAsOperator, permitReset } from '.';
 import { load, memberKey, reserveRoom } from '../ledger';
-import {
-  asOperator,
-  BEHIND_PROXY,
-  DAY,
-  from,
-  sendAway,
-  WRONG_PASSWORD,
-  WRONG_PIN,
-} from './testing';
+import { DAY_SECONDS } from '../testing';
+import { asOperator, BEHIND_PROXY, from, sendAway, WRONG_PASSWORD, WRONG_PIN } from './testing';
 
 const world = useWorld(BEHIND_PROXY);
 /** The search is thousands of requests, which a busy machine must not fail for its slowness. */
@@ -275,11 +268,11 @@ describe.skipIf(runsElsewhere)('a thief with the SIM, the name and the birth dat
 
     const needPermit = needSupport.filter(({ token }) => !token);
     for (const owner of needPermit) await asOperator(world, permitReset, owner);
-    await world.sandbox.advance(3 * DAY);
+    await world.sandbox.advance(3 * DAY_SECONDS);
     await Promise.all(needPermit.map((owner) => pursue(owner, 'reset_both', owner.formerPhone)));
     for (const owner of needSupport) await asOperator(world, liftAsOperator, owner, 'owner');
 
-    await world.sandbox.advance(DAY);
+    await world.sandbox.advance(DAY_SECONDS);
     for (const owner of owners) {
       expect((await sendAway(world, owner)).status, JSON.stringify(owner.plight)).toBe(200);
     }

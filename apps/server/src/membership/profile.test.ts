@@ -11,7 +11,8 @@ import {
 import { describe, expect, it } from 'vitest';
 
 import { recordNameChange, releaseNumber } from '.';
-import { asOperator, CHOICES, DAY, spendPinTries } from './testing';
+import { DAY_SECONDS } from '../testing';
+import { asOperator, CHOICES, spendPinTries } from './testing';
 
 const world = useWorld();
 
@@ -158,7 +159,7 @@ describe('a new legal name', () => {
     [{ birthDate: '1991-02-03' }, 'line_disputed'],
   ])('is refused with %o', async (change, code) => {
     const member = await join(world);
-    await world.sandbox.advance(DAY);
+    await world.sandbox.advance(DAY_SECONDS);
     const renaming = actByLine(world, 'change_name', await rename(member, change), member);
     await expect(renaming).rejects.toMatchObject({ code });
   });

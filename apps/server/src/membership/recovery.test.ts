@@ -11,18 +11,8 @@ import {
 import { describe, expect, it, vi } from 'vitest';
 
 import { permitReset } from '.';
-import {
-  asOperator,
-  atOnce,
-  CHOICES,
-  DAY,
-  HOUR,
-  sendAway,
-  spendPinTries,
-  tally,
-  WRONG_PASSWORD,
-  WRONG_PIN,
-} from './testing';
+import { atOnce, DAY_SECONDS, HOUR_SECONDS, tally } from '../testing';
+import { asOperator, CHOICES, sendAway, spendPinTries, WRONG_PASSWORD, WRONG_PIN } from './testing';
 
 const world = useWorld();
 const { newPassword, newPin } = CHOICES;
@@ -59,7 +49,7 @@ describe('resetting one secret', () => {
 
   it('logs in a caller whose session had idled out', async () => {
     const member = await join(world);
-    await world.sandbox.advance(30 * DAY);
+    await world.sandbox.advance(30 * DAY_SECONDS);
     const proved = await proveLine(world, 'reset_password', member);
     const { token } = await answerAll(world, proved, { ...member, newPassword }, member);
     expect(await world.call('readMe', { as: token })).toMatchObject({ id: member.id });
@@ -100,14 +90,14 @@ describe('the pause after a reset', () => {
     const member = await join(world);
     await topUp(world, member, 10_000);
     await world.sandbox.changeSim(member.phone);
-    await world.sandbox.advance(71 * HOUR);
+    await world.sandbox.advance(71 * HOUR_SECONDS);
     const { token, pausedUntil } = await reset('reset_password', member);
 
     expect(await world.call('readMe', { as: token })).toMatchObject({ pausedUntil });
-    await world.sandbox.advance(23 * HOUR);
+    await world.sandbox.advance(23 * HOUR_SECONDS);
     const send = () => sendAway(world, { ...member, token });
     expect((await send()).body).toMatchObject({ code: 'paused', until: pausedUntil });
-    await world.sandbox.advance(HOUR);
+    await world.sandbox.advance(HOUR_SECONDS);
     expect((await send()).status).toBe(200);
     expect(await world.call('readMe', { as: token })).toMatchObject({ pausedUntil: null });
     expect((await reset('reset_password', member)).pausedUntil).toBeUndefined();
@@ -137,9 +127,9 @@ describe("an operator's permit", () => {
     await asOperator(world, permitReset, member);
     expect(await world.refusal('readMe', { as: member })).toMatchObject({ endedBy: 'permit' });
 
-    await world.sandbox.advance(71 * HOUR);
+    await world.sandbox.advance(71 * HOUR_SECONDS);
     expect(await refusedFor(member)).toMatchObject({ opensAt: expect.any(String) });
-    await world.sandbox.advance(HOUR);
+    await world.sandbox.advance(HOUR_SECONDS);
     const { token, questions } = await reset('reset_both', member);
     expect(questions).toEqual(['code', 'newPassword', 'newPin']);
     await world.call('issuePayToken', { as: token, body: { pin: newPin } });
@@ -149,7 +139,7 @@ describe("an operator's permit", () => {
   it('is cancelled by a password login, even with its reset half done', async () => {
     const member = await join(world);
     await asOperator(world, permitReset, member);
-    await world.sandbox.advance(72 * HOUR);
+    await world.sandbox.advance(72 * HOUR_SECONDS);
     const halfDone = await actByLine(world, 'reset_both', member, { newPassword });
 
     await logIn(world, member);
@@ -161,7 +151,7 @@ describe("an operator's permit", () => {
   it('lapses a week after it opens', async () => {
     const member = await join(world);
     await asOperator(world, permitReset, member);
-    await world.sandbox.advance(10 * DAY);
+    await world.sandbox.advance(10 * DAY_SECONDS);
     expect(await refusedFor(member)).toMatchObject({ code: 'permit_required' });
   });
 });

@@ -1,7 +1,7 @@
 import { freshPhone, type World } from '@wallet/testkit';
 
-import { atOnce } from '../identity/testing';
 import type { Member, Step } from '../ledger';
+import { atOnce } from '../testing';
 
 export * from '../identity/testing';
 

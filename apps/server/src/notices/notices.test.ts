@@ -1,7 +1,8 @@
 import { balanceOf, join, openTill, payAtTill, topUp, useWorld } from '@wallet/testkit';
 import { expect, test } from 'vitest';
 
-const DAY_SECONDS = 86_400;
+import { DAY_SECONDS } from '../testing';
+
 const world = useWorld();
 
 async function receiptsOf({ email }) {

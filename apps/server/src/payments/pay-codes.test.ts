@@ -13,9 +13,9 @@ import {
 } from '@wallet/testkit';
 import { describe, expect, test } from 'vitest';
 
+import { DAY_SECONDS } from '../testing';
 import { atTheTill, showCode } from './testing';
 
-const DAY_SECONDS = 86_400;
 const world = useWorld();
 
 const stateOf = (member, { id }) => world.call('readPayToken', { as: member, params: { id } });

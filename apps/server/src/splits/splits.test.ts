@@ -1,7 +1,8 @@
 import { freshPhone } from '@wallet/testkit';
 import { afterEach, describe, expect, it } from 'vitest';
 
-import { times, useChat } from '../chat/testing';
+import { useChat } from '../chat/testing';
+import { atOnce } from '../testing';
 
 const chat = useChat();
 const { world, member, act } = chat;
@@ -21,7 +22,7 @@ const cardIn = (split, at) => ({ id: split.shares[at].messageId });
 
 describe('a split', () => {
   it('gives the odd won to the owner, and is settled when all have paid', async () => {
-    const [owner, ...friends] = await times(3, () => member({ name: '이서연', balance: 10_000 }));
+    const [owner, ...friends] = await atOnce(3, () => member({ name: '이서연', balance: 10_000 }));
     const split = await world.call('createSplit', splitting(owner, 10_001, friends));
     const tracker = { as: owner, params: { id: split.id } };
 
@@ -87,7 +88,7 @@ describe('a split', () => {
   });
 
   it('makes all its requests or none', async () => {
-    const [owner, friend, other] = await times(3, () => member());
+    const [owner, friend, other] = await atOnce(3, () => member());
     const { threadId } = await chat.say(owner, other, 'hi');
     const refusalWith = (people, total = 9000) =>
       world.refusal('createSplit', splitting(owner, total, [friend, ...people]));

@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { balanceOf, join, startTopup, topUp, useWorld } from '@wallet/testkit';
 import { beforeEach, describe, expect, test } from 'vitest';
 
-const DAY_SECONDS = 86_400;
+import { DAY_SECONDS } from '../testing';
+
 const world = useWorld();
 beforeEach(() => world.sandbox.resetModes());
 

@@ -2,7 +2,8 @@ import { maskPhone } from '@wallet/contract';
 import { actByLine, actBySession, freshPhone, logIn } from '@wallet/testkit';
 import { afterEach, describe, expect, it } from 'vitest';
 
-import { DAY_SECONDS, times, useChat } from '../chat/testing';
+import { useChat } from '../chat/testing';
+import { atOnce, DAY_SECONDS } from '../testing';
 
 const chat = useChat();
 const { world, member, say, send, ask, act, cardOf, threadOf, threadsOf, messagesOf, balanceOf } =
@@ -25,7 +26,7 @@ async function changeNumber(who, phone) {
 
 describe('a joiner', () => {
   it('starts at 0, sees only the open cards, and claims each', async () => {
-    const [minsu, earlier] = await times(2, () => member({ name: '김민수', balance: 10_000 }));
+    const [minsu, earlier] = await atOnce(2, () => member({ name: '김민수', balance: 10_000 }));
     const phone = freshPhone();
     const hidden = await act(earlier, 'cancel', await send(earlier, { phone }, 1000));
     const money = await send(minsu, { phone }, 5000, { note: '축하해' });
@@ -60,7 +61,7 @@ describe('a joiner', () => {
   });
 
   it('gets every transfer that races the joining, in one thread a sender', async () => {
-    const senders = await times(3, () => member({ balance: 500_000 }));
+    const senders = await atOnce(3, () => member({ balance: 500_000 }));
     const phone = freshPhone();
     let hasJoined = false;
     const sending = senders.map(async (sender) => {
@@ -85,7 +86,7 @@ describe('a joiner', () => {
 
 describe('a new number', () => {
   it('brings its waiting cards into the pair’s thread, and returns the member’s own', async () => {
-    const [minsu, mover] = await times(2, () => member({ balance: 10_000 }));
+    const [minsu, mover] = await atOnce(2, () => member({ balance: 10_000 }));
     const phone = freshPhone();
     const hello = await say(minsu, mover, 'hello');
     const takenBack = await act(minsu, 'cancel', await send(minsu, { phone }, 1000));

@@ -2,8 +2,9 @@ import { seoulDate, seoulTime } from '@wallet/contract';
 import { freshPhone } from '@wallet/testkit';
 import { afterEach, describe, expect, it } from 'vitest';
 
-import { DAY_SECONDS, times, useChat, WEEK_SECONDS } from '../chat/testing';
+import { useChat } from '../chat/testing';
 import { addLock, liftLock } from '../ledger';
+import { atOnce, DAY_SECONDS, WEEK_SECONDS } from '../testing';
 
 const chat = useChat();
 const { world, member, send, ask, act, cardOf, balanceOf, walletOf, historyOf } = chat;
@@ -79,7 +80,7 @@ describe('money for a non-member', () => {
 
   it('sends no late text once it is cancelled, or once they have joined', async () => {
     const minsu = await member({ balance: 10_000 });
-    const [stranger, joiner] = await times(2, () => world.sandbox.addLine());
+    const [stranger, joiner] = await atOnce(2, () => world.sandbox.addLine());
     await world.sandbox.setModes({ texts: 'down' });
     const card = await send(minsu, stranger, 1000);
     await send(minsu, joiner, 1000);

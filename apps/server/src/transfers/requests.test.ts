@@ -1,7 +1,8 @@
 import { afterEach, describe, expect, it } from 'vitest';
 
-import { tally, times, useChat, WEEK_SECONDS } from '../chat/testing';
+import { useChat } from '../chat/testing';
 import { addLock } from '../ledger';
+import { atOnce, tally, WEEK_SECONDS } from '../testing';
 
 const chat = useChat();
 const { world, member, send, ask, act, cardOf, balanceOf } = chat;
@@ -46,7 +47,7 @@ describe('a request', () => {
 
   it('is declined or withdrawn without the PIN, or expires', async () => {
     const [asker, payer] = await askerAndPayer();
-    const [declined, withdrawn, left] = await times(3, () => ask(asker, payer, 1000));
+    const [declined, withdrawn, left] = await atOnce(3, () => ask(asker, payer, 1000));
     expect((await act(payer, 'decline', declined, {})).cancelledBy).toBe('recipient');
     expect((await act(asker, 'cancel', withdrawn, {})).cancelledBy).toBe('sender');
 
@@ -62,8 +63,8 @@ describe('a request', () => {
     const split = { total: 2000, participants: [{ phone: payer.phone }], pin: asker.pin };
     await world.call('createSplit', { as: asker, body: split });
 
-    const answers = await times(6, () => ask.tried(asker, payer, 1000));
-    expect(tally(answers)).toEqual({ done: 3, too_many_open_requests: 3 });
+    const answers = await atOnce(6, () => ask.tried(asker, payer, 1000));
+    expect(tally(answers)).toEqual({ ok: 3, too_many_open_requests: 3 });
     expect((await ask.refused(payer, asker, 1000)).max).toBe(3);
     await world.call('createSplit', { as: asker, body: split });
 

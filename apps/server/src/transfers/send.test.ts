@@ -3,8 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { freshPhone, topUp } from '@wallet/testkit';
 import { afterEach, describe, expect, it } from 'vitest';
 
-import { tally, times, useChat } from '../chat/testing';
+import { useChat } from '../chat/testing';
 import { changeMember } from '../ledger';
+import { atOnce, tally } from '../testing';
 
 const chat = useChat();
 const { world, member, send, act, balanceOf, walletOf, historyOf } = chat;
@@ -135,18 +136,18 @@ describe('the daily limit', () => {
 
 describe('transfers sent at once', () => {
   it('never spend more than the balance', async () => {
-    const [minsu, ...friends] = await times(4, (at) => member({ balance: at === 0 && 10_000 }));
-    const answers = await times(30, (at) =>
+    const [minsu, ...friends] = await atOnce(4, (at) => member({ balance: at === 0 && 10_000 }));
+    const answers = await atOnce(30, (at) =>
       send.tried(minsu, friends[at % 3], 1000, { confirmRepeat: true })
     );
-    expect(tally(answers)).toEqual({ done: 10, insufficient_balance: 20 });
+    expect(tally(answers)).toEqual({ ok: 10, insufficient_balance: 20 });
     expect(await balanceOf(minsu)).toBe(0);
   });
 
   it('move money once under one request id', async () => {
     const [minsu, seoyeon] = await senderAndRecipient();
     const requestId = randomUUID();
-    const cards = await times(20, () => send(minsu, seoyeon, 1000, { requestId }));
+    const cards = await atOnce(20, () => send(minsu, seoyeon, 1000, { requestId }));
 
     expect(cards).toEqual(Array(20).fill(cards[0]));
     expect(await balanceOf(seoyeon)).toBe(1000);
@@ -169,7 +170,7 @@ describe('transfers sent at once', () => {
 
   it('get five tries among fifty wrong PINs', async () => {
     const [minsu, seoyeon] = await senderAndRecipient();
-    const answers = await times(50, () => send.tried(minsu, seoyeon, 1000, { pin: '000001' }));
+    const answers = await atOnce(50, () => send.tried(minsu, seoyeon, 1000, { pin: '000001' }));
 
     expect(tally(answers)).toEqual({ wrong_pin: 5, locked: 45 });
     expect(answers.flatMap(({ body }) => body.triesLeft ?? []).sort()).toEqual([0, 1, 2, 3, 4]);
