@@ -1,5 +1,5 @@
 import { LINE_PURPOSES, PROOF_TABLE, QUESTIONS, SESSION_PURPOSES } from '@wallet/contract';
-import { join, useWorld } from '@wallet/testkit';
+import { eventually, join, useWorld } from '@wallet/testkit';
 import { findProgram } from '@wallet/testkit/programs';
 import { beforeAll, describe, expect, it } from 'vitest';
 
@@ -23,6 +23,18 @@ beforeAll(() => {
     const answers = {};
     carrier[question] = (...about) => (answers[JSON.stringify(about)] ??= ask(...about));
   }
+});
+
+// Most of the cost would be in delivering codes and notices, which other tests cover.
+beforeAll(() => {
+  const { texts, mail } = world.services.gateways;
+  const unreadCodes = {};
+  mail.send = async () => 'accepted';
+  texts.send = async ({ to, body }) => {
+    (unreadCodes[to] ??= []).push(...(body.match(/\d{6}/) ?? []));
+    return { outcome: 'accepted', partIds: [] };
+  };
+  world.sandbox.latestCode = (phone) => eventually('a code', () => unreadCodes[phone]?.pop());
 });
 
 let requests = 0;

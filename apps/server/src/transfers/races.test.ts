@@ -2,6 +2,7 @@ import { freshPhone, startWorld } from '@wallet/testkit';
 import { afterEach, beforeAll, describe, expect, it } from 'vitest';
 
 import { useChat } from '../chat/testing';
+import { atOnce } from '../testing';
 
 const chat = useChat();
 const { world, member, send, ask, act, cardOf, balanceOf } = chat;
@@ -58,42 +59,46 @@ async function race(acts, card, sender, recipient) {
   return winner;
 }
 
+/** Races in both orders. Returns how much was claimed or paid, and what each side gained. */
+async function raceRounds(acts, nextCard, sender, recipient) {
+  const balances = () => Promise.all([sender, recipient].map(balanceOf));
+  const before = await balances();
+  let moved = 0;
+  for (let round = 0; round < ROUNDS; round++) {
+    const winner = await race(
+      round % 2 ? acts : acts.toReversed(),
+      await nextCard(),
+      sender,
+      recipient
+    );
+    if (winner === 'claim' || winner === 'pay') moved += AMOUNT;
+  }
+  return { moved, gains: (await balances()).map((balance, at) => balance - before[at]) };
+}
+
 describe('racing acts have exactly one winner', () => {
-  it.each(pairsOf(['claim', 'cancel', 'decline', 'expire']))(
-    'on a hold: %s and %s',
-    async (one, other) => {
-      const [sender, phone] = [await member({ balance: 10_000 }), freshPhone()];
-      const cards = [];
-      while (cards.length < ROUNDS)
-        cards.push(await send(sender, { phone }, AMOUNT, { confirmRepeat: true }));
-      const recipient = await member({ phone });
+  const HOLD_RACES = pairsOf(['claim', 'cancel', 'decline', 'expire']);
+  const REQUEST_RACES = pairsOf(['pay', 'cancel', 'decline', 'expire']);
+  let sender, recipient, holds;
+  beforeAll(async () => {
+    const phone = freshPhone();
+    sender = await member({ balance: 100_000 });
+    holds = await atOnce(HOLD_RACES.length * ROUNDS, () =>
+      send(sender, { phone }, AMOUNT, { confirmRepeat: true })
+    );
+    recipient = await member({ phone, balance: 100_000 });
+  });
 
-      let moved = 0;
-      for (const [round, card] of cards.entries()) {
-        const winner = await race(round % 2 ? [one, other] : [other, one], card, sender, recipient);
-        if (winner === 'claim') moved += AMOUNT;
-      }
-      expect([await balanceOf(sender), await balanceOf(recipient)]).toEqual([
-        10_000 - moved,
-        moved,
-      ]);
-    }
-  );
+  it.each(HOLD_RACES)('on a hold: %s and %s', async (...acts) => {
+    const { moved, gains } = await raceRounds(acts, () => holds.pop(), sender, recipient);
+    expect(gains).toEqual([ROUNDS * AMOUNT - moved, moved]);
+  });
 
-  it.each(pairsOf(['pay', 'cancel', 'decline', 'expire']))(
-    'on a request: %s and %s',
-    async (one, other) => {
-      const [asker, payer] = await Promise.all([member(), member({ balance: 10_000 })]);
-
-      let moved = 0;
-      for (let round = 0; round < ROUNDS; round++) {
-        const card = await ask(asker, payer, AMOUNT);
-        const winner = await race(round % 2 ? [one, other] : [other, one], card, asker, payer);
-        if (winner === 'pay') moved += AMOUNT;
-      }
-      expect([await balanceOf(payer), await balanceOf(asker)]).toEqual([10_000 - moved, moved]);
-    }
-  );
+  it.each(REQUEST_RACES)('on a request: %s and %s', async (...acts) => {
+    const request = () => ask(sender, recipient, AMOUNT);
+    const { moved, gains } = await raceRounds(acts, request, sender, recipient);
+    expect(gains).toEqual([moved, 0 - moved]);
+  });
 
   it('and the database itself refuses a second', async () => {
     const asker = await member();
