@@ -2,7 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { idField, type LiveEvent } from '@wallet/contract';
 
 import { NoReply } from './refusal';
-import { onSessionEnd } from './session';
+import { onSessionEnd, useSession } from './session';
 
 const READ_RETRIES = 2;
 
@@ -15,7 +15,12 @@ export const queryClient = new QueryClient({
   },
 });
 
-onSessionEnd(() => queryClient.clear());
+// Recovering another wallet replaces the session under screens that stay mounted. Clearing tells
+// them nothing, so they would go on showing the former member's data.
+onSessionEnd(() => {
+  if (useSession.getState().token) void queryClient.resetQueries();
+  else queryClient.clear();
+});
 
 const objectId = idField().required();
 
