@@ -2,6 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 
 import { useOnline } from '@/hooks/shared/use-online';
+import { useSupportLine } from '@/hooks/shared/use-support-line';
 import { openEventStream } from '@/lib/event-stream';
 import { showLanguage } from '@/lib/i18n';
 import { useSession } from '@/lib/session';
@@ -21,4 +22,7 @@ export function useLiveSession(): void {
   useEffect(() => {
     if (language) showLanguage(language);
   }, [language]);
+
+  // Read now, as support is most wanted once the server cannot be reached.
+  useSupportLine();
 }
