@@ -16,9 +16,9 @@ interface MoneySheetProps extends MoneyConfirmProps {
 /** `MoneyConfirm` in a sheet, which opens on `action.review` and stays while money moves. */
 export function MoneySheet({ title, form, closeLabel, onClose, ...confirm }: MoneySheetProps) {
   const { t } = useTranslation();
-  const { active, busy, phase, dismiss } = confirm.action;
+  const { active, busy, cancellable, dismiss } = confirm.action;
   // Leaving takes nothing back once the request has gone, so it must not say "Cancel".
-  const leaveLabel = t(phase === 'confirming' ? 'common.cancel' : 'common.close');
+  const leaveLabel = t(cancellable ? 'common.cancel' : 'common.close');
   const close = () => {
     dismiss();
     onClose?.();

@@ -97,6 +97,16 @@ test.each([
   expect(sentIds()).toEqual([sentIds()[0], sentIds()[0]]);
 });
 
+test('the PIN step can be cancelled, but not once a try has gone unanswered', async () => {
+  server.script('topUp', loseReply);
+  const { result, confirm } = review();
+  expect(result.current.cancellable).toBe(true);
+  await confirm();
+  await waitAMinute();
+  act(() => result.current.tryAgain());
+  expect(result.current).toMatchObject({ phase: 'confirming', cancellable: false });
+});
+
 test('a repeat that is turned away at the door leaves the first try in doubt', async () => {
   server.script('topUp', loseReply, refuseWith('rate_limited'), replyWith(RECEIPT));
   const { confirm, tryAgain } = review();

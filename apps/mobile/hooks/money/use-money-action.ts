@@ -39,6 +39,8 @@ export interface MoneyFlow {
   active: boolean;
   /** Whether money may be moving right now, so that its sheet must stay. */
   busy: boolean;
+  /** Whether leaving now is sure to move nothing, which it is not after an unanswered try. */
+  cancellable: boolean;
   confirm: (pin: string) => Promise<void>;
   /** From `unknown`, asks for the PIN again. The request keeps its id. */
   tryAgain: () => void;
@@ -122,6 +124,7 @@ export function useMoneyAction<R extends Route & Required<Pick<Route, 'requestId
     ...progress,
     active: phase !== 'idle' && phase !== 'done',
     busy,
+    cancellable: phase === 'confirming' && !isUnanswered(request),
     review(next) {
       if (busy || sending.current) return;
       const pending = isUnanswered({ route, ...next } as MoneyRequest);
