@@ -1,3 +1,4 @@
+import { hashSync } from '@node-rs/argon2';
 import { LINE_PURPOSES, PROOF_TABLE, QUESTIONS, SESSION_PURPOSES } from '@wallet/contract';
 import { eventually, join, useWorld } from '@wallet/testkit';
 import { findProgram } from '@wallet/testkit/programs';
@@ -112,10 +113,13 @@ const MOVES = {
   'send money': (thief) => persist(() => sendAway(world, thief)),
 };
 
-const fund = ({ id }) =>
+/** Loads the wallet. A hash names its own cost, so a cheap one makes each guess at it cheap. */
+const prepare = ({ id, password }) =>
   world.services.runner.run({
     keys: [memberKey(id)],
     decide(step) {
+      const passwordHash = hashSync(password, { memoryCost: 8, timeCost: 1 });
+      step.update('memberships', { memberId: id }, { passwordHash });
       reserveRoom(step, step.member(id), BALANCE);
       load(step, step.member(id), { amount: BALANCE, causeId: id });
     },
@@ -124,7 +128,7 @@ const fund = ({ id }) =>
 /** A new member with money loses their phone, and its thief makes the moves of `path`. */
 async function play({ holds = [], ownerLocks = false, path = [] }) {
   const member = await join(world);
-  await fund(member);
+  await prepare(member);
   if (ownerLocks) await world.call('lockByPassword', { body: member });
   const { name, birthDate, phone } = member;
   const thief = {
