@@ -87,6 +87,12 @@ describe('a split', () => {
     });
   });
 
+  it('leaves the owner a share of 0 when custom shares name none', async () => {
+    const people = [{ phone: freshPhone(), amount: 10_000 }];
+    const { shares } = await world.call('createSplit', splitting(await member(), 10_000, people));
+    expect(shares).toMatchObject([{ amount: 10_000 }, { amount: 0, paid: true }]);
+  });
+
   it('makes all its requests or none', async () => {
     const [owner, friend, other] = await atOnce(3, () => member());
     const { threadId } = await chat.say(owner, other, 'hi');
