@@ -80,7 +80,7 @@ test('a one-off that finds the balance short shows its retry, which pays the nex
   await app.button('Choose who gets it').click();
   await (await findRecipient(app, child)).click();
   await app.field('Amount').fill('20000');
-  await app.page.getByRole('tab', { name: 'Once' }).click();
+  await app.page.getByRole('tab', { name: 'One-off' }).click();
   await app.field('Day to send').fill(yesterday);
   await expect(app.alert()).toHaveText(app.t('reasons.date_passed'));
   await expect(app.button('Schedule ₩20,000')).toBeDisabled();

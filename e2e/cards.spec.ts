@@ -11,6 +11,7 @@ test('held money changes state on both sides at once', async ({ api, world, open
   const tall = { viewport: { width: 390, height: 1300 } };
   const both = [await openThread(mina, thread, tall), await openThread(jun, thread, tall)];
   const [sender, recipient] = both;
+  await expectOnBoth(both, 1_000, '7 days left');
   await expectActs(sender.card(1_000), ['Remind', 'Take back']);
   await expectActs(recipient.card(1_000), ['Claim', 'Decline']);
 

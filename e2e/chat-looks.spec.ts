@@ -124,3 +124,23 @@ for (const [language, viewport] of [
     await inspect('send-pin', app.text(t('money.enterPin')));
   });
 }
+
+for (const language of LANGUAGES) {
+  test(`a small phone shows the whole PIN pad under a note and a caution (${language})`, async ({
+    api,
+    openApp,
+  }) => {
+    const mina = await api.member({ language, balance: 50_000 });
+    const app = inChat(await openApp({ as: mina, path: '/chat/new', viewport: SMALL_PHONE }));
+    const { t } = app;
+    await app.field(t('chat.people.number')).fill(freshPhone());
+    await app.row(t('chat.people.non_member')).click();
+    await expect(app.text(t('chat.thread.invite'))).toBeVisible();
+    await app.screenshot('thread-empty');
+
+    await app.review('money', 25_000, '택시비');
+    await expect(app.text(t('transfer.firstNumber'))).toBeInViewport();
+    await expect(app.button('0')).toBeInViewport({ ratio: 1 });
+    await app.screenshot('send-first');
+  });
+}

@@ -115,7 +115,7 @@ test('the list marks what waits, follows new messages and can be searched', asyn
   await app.field('Search by name or number').fill('ㅂㅁ');
   await expect(rows).toHaveText([/박미나/]);
   await app.field('Search by name or number').fill('nobody');
-  await expect(app.text('No chat matches')).toBeVisible();
+  await expect(app.text('No chats found')).toBeVisible();
   await app.button('Clear search').click();
   await expect(rows).toHaveText([/이소라/, /박미나/]);
 });
@@ -154,7 +154,7 @@ test('a report reaches support with its reason', async ({ api, world, openThread
   await app.screenshot('thread-report');
   await app.button('Report').click();
 
-  await expect(app.text('Your report is with support')).toBeVisible();
+  await expect(app.text('Report sent to support')).toBeVisible();
   const cases = world.services.db.selectFrom('cases').selectAll().where('memberId', '=', mina.id);
   expect(await cases.execute()).toMatchObject([
     { kind: 'report', details: { reason: 'fraud', reporterId: jun.id } },

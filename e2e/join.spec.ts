@@ -207,3 +207,23 @@ test('replies lost at the code and at the last step cost one more press', async 
   await app.button('Open my wallet').click();
   await steps.expectBalance(0);
 });
+
+test('the browser’s Back leaves joining, and the details are there on return', async ({
+  world,
+  openApp,
+}) => {
+  const line = await world.sandbox.addLine();
+  const app = await openApp();
+  const steps = proofSteps(app, world);
+  await app.button('Join').click();
+  await steps.line(line);
+  await expect(app.heading('Create a password')).toBeVisible();
+
+  await app.page.goBack();
+  await expect(app.button('Log in')).toBeVisible();
+  await expect(app.page).toHaveURL('/welcome');
+
+  await app.page.goForward();
+  await expect(steps.nameField).toHaveValue(line.name);
+  await expect(steps.consent).toBeChecked();
+});

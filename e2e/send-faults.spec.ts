@@ -51,7 +51,7 @@ test('a reply lost after the commit is looked up, not sent again', async ({
   await app.enterPin(mina.pin);
   // This transfer starts the thread, which the app learns of while it is still in doubt.
   await expect(app.page).toHaveURL(/\/chat\/[\da-f-]{36}$/);
-  await expect(app.text('Checking what happened')).toBeVisible();
+  await expect(app.text('Checking the result')).toBeVisible();
   await expect(app.button('Close')).toBeDisabled();
   await (await lookUp).continue();
 

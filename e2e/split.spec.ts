@@ -12,7 +12,7 @@ test(
     const owner = await join(world, { language: 'en' });
     const friends = [await joinWithBalance(world, 10_000), await joinWithBalance(world, 10_000)];
     const app = await openApp({ as: owner });
-    await app.button('Split a bill').click();
+    await app.button('Split bill').click();
     await app.field('Total').fill('10,001');
     await chooseParty(app, friends);
     await app.button('Request ₩6,666').click();

@@ -18,4 +18,10 @@ module.exports = {
     fontFamily: { sans: ['Pretendard', 'system-ui', 'sans-serif'] },
     extend: { boxShadow: { card: '0 1px 3px rgba(11, 31, 33, 0.07)' } },
   },
+  plugins: [
+    ({ addVariant }) => {
+      addVariant('narrow', '@media (max-width: 359px)');
+      addVariant('short', '@media (max-height: 679px)');
+    },
+  ],
 };

@@ -31,7 +31,7 @@ export const timerText = (seconds: number): string =>
 /** A length of time in its largest whole unit: `6 days`, `3 hours`, `40 seconds`. */
 export function durationText(seconds: number): string {
   const [minutes, hours] = [secondsToMinutes(seconds), secondsToHours(seconds)];
-  if (hours >= 24) return i18n.t('common.days', { count: Math.floor(hours / 24) });
+  if (hours >= 24) return i18n.t('common.days', { count: Math.round(hours / 24) });
   if (hours > 0) return i18n.t('common.hours', { count: hours });
   if (minutes > 0) return i18n.t('common.minutes', { count: minutes });
   return i18n.t('common.seconds', { count: seconds });

@@ -14,6 +14,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { InlineError } from './InlineError';
 
+/** Each adds to the amount. */
 const QUICK_AMOUNTS = [10_000, 50_000, 100_000];
 /** `1,000,000` is the first amount that a 320-point screen has no room for at full size. */
 const LONG_FIGURE_CHARACTERS = 9;
@@ -22,10 +23,7 @@ interface AmountEntryProps<Typed extends FieldValues, Checked> extends Binding<T
   label: string;
   /** Such as the balance, or the limits. */
   hint?: string;
-  /** Each adds to the amount. */
-  quickAmounts?: readonly number[];
   autoFocus?: boolean;
-  onSubmitEditing?: () => void;
 }
 
 /** The large amount at the top of a money form. Check it with `typedAmountField`. */
@@ -34,8 +32,7 @@ export function AmountEntry<Typed extends FieldValues, Checked>({
   name,
   label,
   hint,
-  quickAmounts = QUICK_AMOUNTS,
-  ...behaviour
+  autoFocus,
 }: AmountEntryProps<Typed, Checked>) {
   const { t, i18n } = useTranslation();
   const errorId = useId();
@@ -48,6 +45,8 @@ export function AmountEntry<Typed extends FieldValues, Checked>({
     parsed.ok || parsed.reason === 'required' || parsed.reason === 'amount_grouping';
   const error = mayYetParse ? refused : explainReason(parsed.reason);
   const korean = i18n.language === 'ko';
+  // The figure stays beside its sign, which Korean writes after it.
+  const [direction, align] = korean ? ['flex-row-reverse', 'text-right'] : ['flex-row', ''];
   const size = input.value.length < LONG_FIGURE_CHARACTERS ? 'text-[48px]' : 'text-[36px]';
   const underline = error ? 'border-danger' : focused ? 'border-brand' : 'border-inactive';
 
@@ -61,14 +60,13 @@ export function AmountEntry<Typed extends FieldValues, Checked>({
           {korean && amount > 0 ? inManUnits(amount) : ''}
         </AppText>
       </View>
-      <View
-        className={`items-center gap-1 border-b-2 ${korean ? 'flex-row-reverse' : 'flex-row'} ${underline}`}>
+      <View className={`items-center gap-1 border-b-2 ${direction} ${underline}`}>
         <AppText aria-hidden variant="headline" colour="muted">
           {t('common.wonSign')}
         </AppText>
         <TextInput
           {...input}
-          {...behaviour}
+          autoFocus={autoFocus}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           aria-label={label}
@@ -79,20 +77,20 @@ export function AmountEntry<Typed extends FieldValues, Checked>({
           placeholder="0"
           placeholderTextColor={palette.edge}
           allowFontScaling={false}
-          className={`h-16 min-w-0 flex-1 p-0 font-sans font-bold text-brand web:outline-none ${size}`}
+          className={`h-16 min-w-0 flex-1 p-0 font-sans font-bold text-brand web:outline-none ${size} ${align}`}
         />
       </View>
       <InlineError id={errorId} message={error} />
       {hint ? <AppText variant="caption">{hint}</AppText> : null}
       <View className="flex-row flex-wrap gap-2 pt-1">
-        {quickAmounts.map((step) => (
+        {QUICK_AMOUNTS.map((step) => (
           <Button
             key={step}
             compact
             variant="secondary"
             label={`+${korean ? inManUnits(step) : groupDigits(step)}`}
             onPress={() => input.onChangeText(wonText(amount + step))}
-            className="grow"
+            className="grow narrow:px-1.5"
           />
         ))}
       </View>

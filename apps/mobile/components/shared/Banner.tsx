@@ -34,7 +34,7 @@ export function Banner({
   if (!message) return null;
   const { ink, wash } = TONES[tone];
   return (
-    <View className={`gap-3 rounded-control p-3.5 ${wash}`}>
+    <View className={`gap-3 rounded-control p-3.5 short:py-2.5 ${wash}`}>
       <View role={urgent ? 'alert' : undefined} aria-live="polite" className="flex-row gap-2.5">
         <Icon name={icon} colour={ink} />
         <View className="flex-1 gap-0.5">

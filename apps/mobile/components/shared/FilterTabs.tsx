@@ -17,6 +17,7 @@ export function FilterTabs<Value>({ label, options, value, onChange }: FilterTab
     <View className="border-b border-inactive">
       <ScrollView
         horizontal
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="grow">
         <View role="tablist" aria-label={label} className="grow flex-row px-2">

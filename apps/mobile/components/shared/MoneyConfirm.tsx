@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +7,7 @@ import { useOnline } from '@/hooks/shared/use-online';
 import { useSecondTapGuard } from '@/hooks/shared/use-second-tap-guard';
 import { openTopUp } from '@/hooks/wallet/use-shortfall';
 import { explain } from '@/lib/explain';
+import { openProof } from '@/lib/proof-navigation';
 
 import { Banner } from './Banner';
 import { Button } from './Button';
@@ -39,7 +39,7 @@ function MoneyStep({ action, remedy }: MoneyConfirmProps) {
   const refused = action.refusal && explain(action.refusal);
   const resetPin = () => {
     action.dismiss();
-    router.push('/verify/reset_pin');
+    openProof('reset_pin');
   };
   switch (action.phase) {
     case 'confirming':
@@ -51,7 +51,7 @@ function MoneyStep({ action, remedy }: MoneyConfirmProps) {
           error={online ? refused : t('money.offline')}
           disabled={!online}>
           {refused && (
-            <Button compact variant="link" label={t('money.forgotPin')} onPress={resetPin} />
+            <Button compact variant="link" label={t('membership.pin.forgot')} onPress={resetPin} />
           )}
         </PinPad>
       );
@@ -70,7 +70,7 @@ function MoneyStep({ action, remedy }: MoneyConfirmProps) {
         <>
           <Banner tone="danger" message={refused} />
           {action.refusal?.code === 'pin_spent' && (
-            <Button label={t('money.forgotPin')} onPress={resetPin} />
+            <Button label={t('membership.pin.forgot')} onPress={resetPin} />
           )}
           {remedy || <TopUpOffer action={action} />}
         </>
@@ -83,7 +83,7 @@ function MoneyStep({ action, remedy }: MoneyConfirmProps) {
 /** The confirm step of every money action: the summary, the PIN, and what came of it. */
 export function MoneyConfirm({ children, ...step }: MoneyConfirmProps) {
   return (
-    <View className="gap-5" style={useSecondTapGuard(step.action.phase)}>
+    <View className="gap-5 short:gap-3" style={useSecondTapGuard(step.action.phase)}>
       {children}
       <MoneyStep {...step} />
     </View>

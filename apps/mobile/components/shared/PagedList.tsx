@@ -19,6 +19,8 @@ interface PagedListProps<Item> {
   empty: ReactElement;
   /** Scrolls with the items. A field belongs in the screen's `toolbar` instead. */
   header?: ReactElement;
+  /** Pass false when a filter in the header replaces the items, which must not scroll it. */
+  keepsPlace?: boolean;
 }
 
 /** A virtualised list over `usePagedQuery`, with all its states. It needs `<Screen scroll={false}>`. */
@@ -27,15 +29,17 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   empty,
   header,
+  keepsPlace = true,
 }: PagedListProps<Item>) {
   const { data: items = [], hasNextPage, isFetching, isFetchNextPageError } = query;
-  if (items.length === 0) {
+  const absence = <QueryView query={query}>{() => empty}</QueryView>;
+  // A header stays in the list, so that it is not mounted afresh when the first items arrive.
+  if (items.length === 0 && !header) {
     return (
       <ScrollView
         contentContainerStyle={{ ...GUTTERS, flexGrow: 1 }}
         keyboardShouldPersistTaps="handled">
-        {header}
-        <QueryView query={query}>{() => empty}</QueryView>
+        {absence}
       </ScrollView>
     );
   }
@@ -59,11 +63,12 @@ export function PagedList<Item extends { id: string }>({
       renderItem={({ item, index }) => (
         <View className="pb-2">{renderItem(item, items[index - 1])}</View>
       )}
-      maintainVisibleContentPosition={KEEP_PLACE}
+      maintainVisibleContentPosition={keepsPlace && KEEP_PLACE}
       recycleItems={false}
       estimatedItemSize={TYPICAL_ROW_HEIGHT}
       onEndReached={hasNextPage ? readMore : undefined}
       ListHeaderComponent={header}
+      ListEmptyComponent={absence}
       ListFooterComponent={hasNextPage ? more : undefined}
       keyboardShouldPersistTaps="handled"
       style={{ flex: 1 }}

@@ -24,8 +24,8 @@ export function PinPad({ label, error, children, ...entry }: PinPadProps) {
   const { entered, failure, press } = usePinEntry(entry);
   const resting = entry.disabled || entered === PIN_LENGTH;
   return (
-    <View className="grow gap-3">
-      <View className="grow justify-center gap-3">
+    <View className="grow gap-3 short:gap-2">
+      <View className="grow justify-center gap-3 short:gap-2">
         <AppText variant="row" aria-live="polite" className="text-center">
           {label}
         </AppText>
@@ -55,7 +55,7 @@ export function PinPad({ label, error, children, ...entry }: PinPadProps) {
             aria-label={key === ERASE_KEY ? t('common.eraseDigit') : key}
             disabled={resting}
             onPress={() => press(key)}
-            className="w-1/3 items-center justify-center rounded-control py-3 active:bg-brandWash">
+            className="w-1/3 items-center justify-center rounded-control py-3 active:bg-brandWash short:py-1.5">
             {key === ERASE_KEY ? (
               <Icon name="backspace-outline" size={26} />
             ) : (

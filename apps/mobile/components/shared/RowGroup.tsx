@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
 import { Card } from './Card';
+import { GroupHeading } from './GroupHeading';
 
 interface RowGroupProps {
   title?: string;
@@ -17,9 +17,7 @@ export function RowGroup({ title, action, children }: RowGroupProps) {
     <View className={action ? '-mt-2' : 'gap-2'}>
       {title ? (
         <View className="flex-row items-center">
-          <AppText heading={2} weight="semibold" colour="muted" className="flex-1 px-1">
-            {title}
-          </AppText>
+          <GroupHeading className="flex-1">{title}</GroupHeading>
           {action}
         </View>
       ) : null}

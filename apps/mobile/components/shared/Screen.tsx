@@ -21,7 +21,7 @@ interface ScreenProps extends Partial<ScreenHeaderProps> {
   /** One of the five tabs: it has no back button, and the tab bar is below it. */
   tab?: boolean;
   /** `calm` is the sage of the settings screens. */
-  ground?: 'canvas' | 'calm' | 'surface';
+  ground?: 'canvas' | 'calm';
   gutter?: keyof typeof GUTTERS;
   /** Pass false when the content scrolls by itself, as a list does. It then has no gutter. */
   scroll?: boolean;

@@ -26,7 +26,13 @@ export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderP
         />
       )}
       <View className="flex-1">
-        <AppText variant="title" heading={1} numberOfLines={2}>
+        {/* It never scrolls away, so large text grows it only to the size of body text at 200%. */}
+        <AppText
+          variant="title"
+          heading={1}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          className="web:text-[length:min(1.25rem,28px)] web:leading-[1.4]">
           {title}
         </AppText>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}

@@ -45,6 +45,7 @@ export function Sheet({
         label={title}
         pinned={busy}
         closeLabel={closeLabel ?? t('common.cancel')}
+        onBack={onBack}
         onClose={onClose}>
         <View className="flex-row items-center">
           {onBack && (
@@ -62,7 +63,7 @@ export function Sheet({
           </AppText>
         </View>
         {message ? <AppText colour="muted">{message}</AppText> : null}
-        <View className="gap-4 pt-2">{children}</View>
+        <View className="gap-4 pt-2 short:pt-0">{children}</View>
       </SheetFrame>
     </Suspense>
   );

@@ -27,11 +27,20 @@ interface SheetFrameProps {
   closeLabel: string;
   /** Called once the sheet has slid away. */
   onClose: () => void;
+  /** Where Back and Escape lead, when there is an earlier step. */
+  onBack?: () => void;
   children: ReactNode;
 }
 
 /** The moving part of `Sheet`. The modal around it traps focus and hears Back and Escape. */
-export function SheetFrame({ label, pinned, closeLabel, onClose, children }: SheetFrameProps) {
+export function SheetFrame({
+  label,
+  pinned,
+  closeLabel,
+  onClose,
+  onBack,
+  children,
+}: SheetFrameProps) {
   const sheet = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   const index = useSharedValue(-1);
@@ -48,7 +57,7 @@ export function SheetFrame({ label, pinned, closeLabel, onClose, children }: She
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      onRequestClose={close}>
+      onRequestClose={onBack && !pinned ? onBack : close}>
       <GestureHandlerRootView style={FILL}>
         <Animated.View
           style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }, scrim]}
@@ -79,7 +88,7 @@ export function SheetFrame({ label, pinned, closeLabel, onClose, children }: She
               <BottomSheetScrollView keyboardShouldPersistTaps="handled">
                 <View
                   onAccessibilityEscape={close}
-                  className="gap-2 px-6"
+                  className="gap-2 px-6 narrow:px-4"
                   style={{ paddingBottom: insets.bottom + EDGE_GAP }}>
                   {children}
                   <Button

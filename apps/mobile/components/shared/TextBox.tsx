@@ -54,7 +54,12 @@ export function TextBox({
       )}
       <View
         className={`flex-row items-center gap-2.5 rounded-control border bg-surface pl-4 ${secureTextEntry ? 'pr-1' : 'pr-4'} ${border}`}>
-        {icon && <Icon name={icon} colour={focused ? 'brand' : 'muted'} />}
+        {icon && (
+          // With large text, a narrow screen needs this room for a whole phone number.
+          <View className="narrow:hidden">
+            <Icon name={icon} colour={focused ? 'brand' : 'muted'} />
+          </View>
+        )}
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}

@@ -2,7 +2,7 @@ import { Pressable, type PressableProps } from 'react-native';
 
 import { pressedBySpace } from '@/lib/page';
 
-interface TouchableProps extends PressableProps {
+export interface TouchableProps extends PressableProps {
   onPress: () => void;
 }
 

@@ -9,8 +9,8 @@ export const allowance: typeof korean = {
   to: 'To',
   when: 'Schedule',
   day: 'Day to send',
-  schedules: { once: 'Once', weekly: 'Weekly', monthly: 'Monthly' },
-  timings: { once: 'Once', weekly: 'Every {{weekday}}', monthly: 'Monthly on day {{day}}' },
+  schedules: { once: 'One-off', weekly: 'Weekly', monthly: 'Monthly' },
+  timings: { once: 'One-off', weekly: 'Every {{weekday}}', monthly: 'Monthly on day {{day}}' },
   next: 'Next',
   nextAt: 'Next: {{at, moment}}, Korea time',
   nextOn: 'Next on {{nextRun, date}}',
@@ -29,5 +29,5 @@ export const allowance: typeof korean = {
     stopped: 'Allowance cancelled',
   },
   refusals: { allowance_ended: 'This allowance has ended.' },
-  reasons: { date_passed: 'Choose a date whose 9 AM in Korea is still to come.' },
+  reasons: { date_passed: 'Allowances go at 9 AM Korea time. Choose a later date.' },
 };

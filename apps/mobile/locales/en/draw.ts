@@ -1,6 +1,7 @@
 import type { draw as korean } from '../ko/draw';
 
 export const draw: typeof korean = {
+  purpose: 'Pick who pays',
   amount: 'Amount to pay',
   terms:
     'Everyone has the same odds, you included. Whoever is picked gets a request, and the result is final.',

@@ -3,7 +3,7 @@ import type { more as korean } from '../ko/more';
 export const more: typeof korean = {
   groups: { payment: 'Top-up and payment', security: 'Security', general: 'General' },
   entries: {
-    sources: { title: 'Accounts and cards', caption: 'Link or unlink what you top up from' },
+    sources: { title: 'Cards and accounts', caption: 'Link or unlink what you top up from' },
     pointsCard: { title: 'Points card', caption: 'Earn points when you pay' },
     password: { title: 'Change password', caption: 'For logging in' },
     pin: { title: 'Change PIN', caption: 'For sending and paying' },
@@ -13,8 +13,8 @@ export const more: typeof korean = {
   languageName: 'English',
   languageUse: 'For the app, texts and e-mail.',
   details: {
-    title: 'My details',
-    caption: 'View or change my details',
+    title: 'Profile',
+    caption: 'Profile and e-mail',
     verified: 'Identity confirmed',
     noNumber: 'Add your new number',
     joined: 'Joined',

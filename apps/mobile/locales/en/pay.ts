@@ -5,7 +5,7 @@ export const pay: typeof korean = {
     show: 'Show my code',
     renew: 'Get a new code',
     hidden: 'Pay by barcode or QR',
-    hiddenHint: 'Your PIN opens a code that works once, for 3 minutes.',
+    hiddenHint: 'Enter your PIN to get a one-time code, valid for 3 minutes.',
     expired: 'This code has expired',
     expiredHint: 'Get a new one to show at the till.',
     showAtTill: 'Show this at the till',
@@ -22,7 +22,7 @@ export const pay: typeof korean = {
     toPay: 'You pay',
   },
   partners: {
-    title: 'Partner shops',
+    title: 'Partner merchants',
     category: 'Category',
     categories: {
       all: 'All',

@@ -5,16 +5,19 @@ export const proofActs: typeof korean = {
     join: { title: 'Join' },
     reset_password: {
       title: 'Reset password',
-      done: { heading: 'Your password is reset', lead: 'Use the new one next time you log in.' },
+      done: {
+        heading: 'Your password has been reset',
+        lead: 'Use the new one next time you log in.',
+      },
     },
     reset_pin: {
       title: 'Reset PIN',
-      done: { heading: 'Your PIN is reset', lead: 'Use the new one to send and pay.' },
+      done: { heading: 'Your PIN has been reset', lead: 'Use the new one to send and pay.' },
     },
     reset_both: {
       title: 'Reset both',
       done: {
-        heading: 'Your password and PIN are reset',
+        heading: 'Your password and PIN have been reset',
         lead: 'Your money and chats are as you left them.',
       },
     },
@@ -38,20 +41,26 @@ export const proofActs: typeof korean = {
     },
     change_name: {
       title: 'Change name',
-      done: { heading: 'Your name is changed', lead: 'Your money and chats are as you left them.' },
+      done: {
+        heading: 'Your name has been changed',
+        lead: 'Your money and chats are as you left them.',
+      },
     },
     change_password: {
       title: 'Change password',
-      done: { heading: 'Your password is changed', lead: 'Use the new one next time you log in.' },
+      done: {
+        heading: 'Your password has been changed',
+        lead: 'Use the new one next time you log in.',
+      },
     },
     change_pin: {
       title: 'Change PIN',
-      done: { heading: 'Your PIN is changed', lead: 'Use the new one to send and pay.' },
+      done: { heading: 'Your PIN has been changed', lead: 'Use the new one to send and pay.' },
     },
     change_email: {
       title: 'Change e-mail',
       done: {
-        heading: 'Your e-mail is changed',
+        heading: 'Your e-mail has been changed',
         lead: 'Receipts and security notices now go to the new address.',
       },
     },
@@ -81,7 +90,7 @@ export const proofActs: typeof korean = {
       },
       stops: {
         title: 'Chats and allowances stop',
-        text: 'Your chats take nothing more, and allowances end both ways.',
+        text: 'You get no new messages, and allowances end both ways.',
       },
       records: { title: 'Records are kept', text: 'You can join again for a new wallet any time.' },
       proceed: 'Continue to close',

@@ -8,11 +8,11 @@ export const proofStops: typeof korean = {
     },
     uncheckable: {
       heading: 'This line can’t be checked',
-      lead: 'Some prepaid and company lines can’t be. Ask the carrier to register it for identity checks (본인 확인), or use another number in your name. This didn’t cost a try.',
+      lead: 'Some prepaid and company lines can’t be. Ask the carrier to register it for identity checks (본인 확인), or use another number in your name. This didn’t count as a try.',
     },
     carrierDown: {
       heading: 'The carrier isn’t answering',
-      lead: 'What you typed is kept, and this didn’t cost a try. Try again in a moment.',
+      lead: 'Your details are still here, and this didn’t count as a try. Try again in a moment.',
     },
     tooManyTries: {
       heading: 'Too many tries',

@@ -45,15 +45,14 @@ export const shared: typeof korean = {
   },
   money: {
     enterPin: 'Enter your 6-digit PIN',
-    forgotPin: 'Forgot your PIN?',
     moving: 'One moment…',
-    offline: 'You need a connection to go on.',
-    checking: 'Checking what happened',
-    checkingHint: 'The reply is late. Nothing will be done twice, so please wait.',
+    offline: 'You’re offline. Reconnect to continue.',
+    checking: 'Checking the result',
+    checkingHint: 'This is taking longer than usual. It won’t go through twice.',
     unknown: 'No result yet',
     unknownHint: 'We’re still checking. Trying again is safe: it goes through once at most.',
     tryAgain: 'Try again',
-    alreadyDone: 'Your earlier try had gone through, so we didn’t repeat it.',
+    alreadyDone: 'Your earlier try went through, so we didn’t repeat it.',
     topUpFirst: 'Top up first',
   },
   locked: {
@@ -61,7 +60,7 @@ export const shared: typeof korean = {
     title: 'Your wallet is locked',
     because: {
       owner: 'Your money is safe. Unlock the wallet to use it again.',
-      pin: 'The PIN was wrong 5 times. Confirm who you are and choose a new PIN to go on.',
+      pin: 'The PIN was wrong 5 times. Confirm it’s you and choose a new PIN to unlock it.',
       operator: 'Support locked it. Your money is safe; call support to unlock it.',
     },
     unlock: 'Unlock',
@@ -95,9 +94,9 @@ export const shared: typeof korean = {
     paused: 'For your safety, sending and paying are paused until {{until, dayTime}}.',
     insufficient_balance: 'Your balance is {{shortBy, won}} short.',
     max_balance:
-      'That would pass the maximum balance of {{max, won}}. You have {{balance, won}}, and {{reserved, won}} is pending.',
+      'That would exceed the maximum balance of {{max, won}}. You have {{balance, won}}, and {{reserved, won}} is pending.',
     daily_limit:
-      'That would pass the daily limit of {{max, won}}. You can still spend {{remaining, won}} today.',
+      'That would exceed the daily limit of {{max, won}}. You can still spend {{remaining, won}} today.',
     request_id_reused: 'This clashed with an earlier request. Please check your history.',
   },
   reasons: {
@@ -110,7 +109,7 @@ export const shared: typeof korean = {
     too_small: 'Enter {{min}} or more.',
     too_large: 'Enter {{max}} or less.',
     amount_below_min: 'Enter at least {{min, won}}.',
-    amount_above_max: 'The most at one time is {{max, won}}.',
+    amount_above_max: 'The maximum is {{max, won}} at a time.',
     amount_negative: 'An amount can’t be negative.',
     amount_decimal: 'Enter whole won, with no decimal point.',
     amount_grouping: 'A comma is out of place. Enter the digits alone.',

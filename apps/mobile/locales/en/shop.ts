@@ -18,7 +18,7 @@ export const shop: typeof korean = {
     title: 'My coupons',
     empty: 'No coupons yet',
     emptyHint: 'What you buy in Shop is kept here.',
-    terms: 'Worth {{faceValue, won}} · Through {{expiresAt, date}}',
+    terms: 'Worth {{faceValue, won}} · Valid until {{expiresAt, date}}',
     statuses: { unused: 'Unused', used: 'Used', expired: 'Expired' },
     copy: 'Copy the code',
     markUsed: 'Mark used',

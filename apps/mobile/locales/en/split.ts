@@ -2,10 +2,10 @@ import type { split as korean } from '../ko/split';
 
 export const split: typeof korean = {
   total: 'Total',
-  ways: { even: 'Evenly', custom: 'Custom' },
+  ways: { even: 'Even', custom: 'Custom' },
   chosenWay: '{{label}}, selected',
   wayHints: {
-    even: 'Any won left over go on your own share.',
+    even: 'Any remainder is added to your share.',
     custom: 'The shares must add up to the total. Yours may be 0.',
   },
   ownShare: 'My share',
@@ -14,8 +14,8 @@ export const split: typeof korean = {
   over: '{{amount, won}} over the total',
   submit: 'Request {{amount, won}}',
   submitEmpty: 'Request shares',
-  confirm_one: 'Ask {{count}} person?',
-  confirm_other: 'Ask {{count}} people?',
+  confirm_one: 'Request from {{count}} person?',
+  confirm_other: 'Request from {{count}} people?',
   asked: 'To collect',
   party: {
     title: 'People {{size}}/{{max}}',
@@ -23,7 +23,7 @@ export const split: typeof korean = {
     choose: 'Choose people',
     change: 'Add or remove',
     remove: 'Remove {{name}}',
-    full: 'That’s the most: {{max}} people, including you.',
+    full: 'Up to {{max}} people can take part, including you.',
   },
   all: {
     title: 'My splits',

@@ -5,7 +5,7 @@ export const transfer: typeof korean = {
     title: 'Send money',
     amount: 'Amount to send',
     submit: 'Send {{amount, won}}',
-    nonMember: 'We’ll text them. Unless they join and claim it in 7 days, it comes back.',
+    nonMember: 'We’ll text them. If it isn’t claimed in 7 days, it comes back.',
   },
   request: {
     title: 'Request money',
@@ -14,16 +14,16 @@ export const transfer: typeof korean = {
     nonMember: 'We’ll text them. They have 7 days to join and answer.',
   },
   noteField: 'Note (optional)',
-  funds: 'Balance {{balance, won}} · {{remaining, won}} of today’s limit left',
+  funds: 'Balance {{balance, won}} · Daily limit left {{remaining, won}}',
   firstContact: 'You’ve never sent them money. Check the name and number.',
-  firstNumber: 'This number is new to you, so check it.',
+  firstNumber: 'Double-check this new number',
   sendAgain: 'Send {{amount, won}} again',
   titles: {
     money: { mine: 'You sent', theirs: 'Sent to you' },
     allowance: { mine: 'Allowance sent', theirs: 'Your allowance' },
     request: { mine: 'You requested', theirs: 'They requested' },
     split: { mine: 'Their share of a split', theirs: 'Your share of a split' },
-    drawn: { mine: 'They pay the draw', theirs: 'You pay the draw' },
+    drawn: { mine: 'Their turn to pay', theirs: 'Your turn to pay' },
     draw: { mine: 'Draw result', theirs: 'Draw result' },
   },
   chips: {

@@ -34,6 +34,6 @@ export const allowance = {
     keyof typeof allowancesRefusals
   >,
   reasons: {
-    date_passed: '오전 9시가 아직 지나지 않은 날짜를 골라 주세요.',
+    date_passed: '용돈은 오전 9시에 보내요. 이후 날짜를 골라 주세요.',
   } satisfies WordsFor<AllowancesFieldReason>,
 };

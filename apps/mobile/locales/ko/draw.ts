@@ -1,4 +1,5 @@
 export const draw = {
+  purpose: '낼 사람 한 명을 뽑아요',
   amount: '낼 금액',
   terms: '나를 포함해 모두 확률이 같아요. 뽑힌 사람에게 송금을 요청하고, 결과는 바꿀 수 없어요.',
   submit: '뽑기 시작',

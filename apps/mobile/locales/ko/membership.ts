@@ -18,16 +18,16 @@ export const membership = {
     points: {
       open: { title: '은행 계좌 없이 가입', text: '내 명의 휴대폰만 있으면 돼요' },
       chat: { title: '채팅으로 송금', text: '휴대폰 번호만 알면 보낼 수 있어요' },
-      pay: { title: '매장에서 바로 결제', text: '편의점, 카페, 영화관에서 써요' },
+      pay: { title: '매장에서 바로 결제', text: '편의점, 카페, 영화관에서 쓸 수 있어요' },
     },
     join: '가입하기',
-    lostPhone: '휴대폰을 잃어버렸나요?',
+    lostPhone: '휴대폰을 잃어버리셨나요?',
   },
   login: {
     title: '로그인',
     greeting: '다시 만나 반가워요',
     wrong: '휴대폰 번호 또는 비밀번호가 맞지 않아요.',
-    otherTrouble: '다른 도움 받기',
+    otherTrouble: '로그인 도움말',
   },
   help: {
     title: '로그인 도움말',
@@ -72,7 +72,8 @@ export const membership = {
     name_too_long: '이름은 100자까지 입력할 수 있어요.',
     name_not_letters: '신분증에 적힌 이름을 입력해 주세요.',
     birth_date_unreadable: '19900105처럼 연, 월, 일 순서로 입력해 주세요.',
-    birth_date_ambiguous: '여러 날짜로 읽혀요. 19900105처럼 연도부터 8자리로 입력해 주세요.',
+    birth_date_ambiguous:
+      '날짜를 정확히 알 수 없어요. 19900105처럼 연도부터 8자리로 입력해 주세요.',
     birth_date_impossible: '달력에 없는 날짜예요. 연, 월, 일 순서가 맞는지 확인해 주세요.',
     birth_date_future: '아직 오지 않은 날짜예요. 연도를 확인해 주세요.',
     birth_date_too_early: '1900년보다 이른 날짜예요. 연도를 확인해 주세요.',

@@ -1,7 +1,7 @@
 export const more = {
   groups: { payment: '충전·결제', security: '보안', general: '일반' },
   entries: {
-    sources: { title: '계좌·카드', caption: '충전 수단을 연결하거나 해제해요' },
+    sources: { title: '카드·계좌 관리', caption: '충전 수단을 연결하거나 해제해요' },
     pointsCard: { title: '포인트 카드', caption: '결제할 때 자동으로 적립해요' },
     password: { title: '비밀번호 변경', caption: '로그인할 때 써요' },
     pin: { title: 'PIN 변경', caption: '송금하거나 결제할 때 써요' },
@@ -13,7 +13,7 @@ export const more = {
   languageUse: '앱 화면과 문자, 이메일에 모두 적용돼요.',
   details: {
     title: '내 정보',
-    caption: '내 정보 보기·변경',
+    caption: '내 정보 관리',
     verified: '본인 확인 완료',
     noNumber: '새 번호를 등록해 주세요',
     joined: '가입일',

@@ -52,7 +52,7 @@ export const proofActs = {
   briefings: {
     permit: {
       heading: '둘 다 잊어도 되찾을 수 있어요',
-      lead: '휴대폰을 주운 사람이 돈을 가져가지 못하도록 고객센터를 거쳐요.',
+      lead: '휴대폰을 주운 사람이 돈을 가져가지 못하도록 고객센터에서 한 번 더 확인해요.',
       call: { title: '1. 고객센터에 전화해요', text: '상담원이 확인한 뒤 재설정을 접수해요.' },
       wait: {
         title: '2. 72시간 기다려요',

@@ -12,7 +12,7 @@ export const shop = {
   validity: '유효 기간',
   validDays_one: '구매 후 {{count}}일',
   validDays_other: '구매 후 {{count}}일',
-  howToUse: '쌈지 잔액으로 결제돼요. 내 쿠폰함의 쿠폰 번호를 매장에 보여 주고 쓰세요.',
+  howToUse: '쌈지 잔액으로 결제돼요. 매장에서 내 쿠폰함의 쿠폰 번호를 보여 주세요.',
   buy: '{{price, won}} 구매하기',
   confirm: '이대로 구매할까요?',
   bought: '쿠폰함에 담았어요',

@@ -30,14 +30,14 @@ export const split = {
   all: {
     title: '정산 내역',
     empty: '아직 정산한 적이 없어요',
-    emptyHint: '정산을 요청하면 누가 보냈는지 여기에서 볼 수 있어요.',
+    emptyHint: '정산을 요청하면 누가 보냈는지 여기서 볼 수 있어요.',
   },
   tracker: {
     title: '정산 현황',
     shares: '각자의 몫',
     settledShare: '완료',
     paid: '{{size}}명 중 {{paid}}명 완료',
-    unpaid: '못 받은 금액 {{unpaid, won}}',
+    unpaid: '남은 금액 {{unpaid, won}}',
     statuses: { open: '정산 중', settled: '정산 완료', cancelled: '종료됨' },
     stop: '정산 그만하기',
     stopTitle: '정산을 그만할까요?',

@@ -7,25 +7,25 @@ export const transfer = {
     title: '송금하기',
     amount: '보낼 금액',
     submit: '{{amount, won}} 보내기',
-    nonMember: '문자로 알려드려요. 7일 안에 가입해서 받지 않으면 돌려드려요.',
+    nonMember: '문자로 알려 드려요. 7일 안에 가입해서 받지 않으면 돌려드려요.',
   },
   request: {
     title: '요청하기',
     amount: '요청할 금액',
     submit: '{{amount, won}} 요청하기',
-    nonMember: '문자로 알려드려요. 7일 안에 가입하면 요청을 볼 수 있어요.',
+    nonMember: '문자로 알려 드려요. 7일 안에 가입하면 요청을 볼 수 있어요.',
   },
   noteField: '메모 (선택)',
   funds: '잔액 {{balance, won}} · 오늘 남은 한도 {{remaining, won}}',
   firstContact: '처음 보내는 분이에요. 이름과 번호를 꼭 확인해 주세요.',
-  firstNumber: '처음 보내는 번호예요. 꼭 확인해 주세요.',
+  firstNumber: '처음 보내는 번호이니 꼭 확인해 주세요',
   sendAgain: '{{amount, won}} 한 번 더 보내기',
   titles: {
     money: { mine: '보낸 돈', theirs: '나에게 온 돈' },
     allowance: { mine: '보낸 용돈', theirs: '나에게 온 용돈' },
     request: { mine: '보낸 요청', theirs: '받은 요청' },
     split: { mine: '정산 요청', theirs: '정산할 내 몫' },
-    drawn: { mine: '누가 낼까 요청', theirs: '뽑혀서 낼 돈' },
+    drawn: { mine: '상대방이 낼 차례', theirs: '내가 낼 차례' },
     draw: { mine: '누가 낼까 결과', theirs: '누가 낼까 결과' },
   },
   chips: {
@@ -108,7 +108,7 @@ export const transfer = {
   refusals: {
     possible_repeat: '{{sentAt, time}}에 같은 금액을 이미 보냈어요.',
     card_closed: '이미 처리된 건이에요.',
-    wrong_act: '이 건에는 할 수 없는 작업이에요.',
+    wrong_act: '처리할 수 없는 요청이에요.',
     card_unavailable: '지금은 상대방과 돈을 주고받을 수 없어요. 나중에 다시 시도해 주세요.',
     too_many_open_requests:
       '한 사람에게는 요청을 {{max}}건까지 보낼 수 있어요. 답을 기다리거나 이전 요청을 취소해 주세요.',

@@ -21,8 +21,8 @@ export const wallet = {
     claimBy: '{{expiresAt, dayTime}}까지 받아 주세요',
     moreWaiting: '채팅에서 더 보기',
     recent: '최근 거래',
-    allHistory: '전체 보기',
-    numberLost: '등록한 번호의 명의가 바뀌었어요. 돈과 대화는 그대로 있어요.',
+    allHistory: '전체 내역',
+    numberLost: '등록한 번호의 명의가 바뀌었어요. 잔액과 채팅은 그대로 있어요.',
     addNumber: '새 번호 등록하기',
   },
   topUp: {
@@ -111,7 +111,7 @@ export const wallet = {
       payment: '가맹점',
       transfer_out: '받는 분',
       transfer_in: '보낸 분',
-      refund: '보냈던 상대',
+      refund: '송금 상대',
       coupon: '상품',
     },
     price: '상품 금액',
@@ -132,10 +132,13 @@ export const wallet = {
     topup_done: { title: '충전 완료', body: '{{amount, won}}을 충전했어요.' },
     topup_failed: { title: '충전 실패', body: '{{amount, won}} 충전이 승인되지 않았어요.' },
     topup_reversed: { title: '충전 취소', body: '{{amount, won}} 충전이 취소됐어요.' },
-    hold_refunded: { title: '송금 환불', body: '상대가 받지 않은 {{amount, won}}을 돌려받았어요.' },
+    hold_refunded: {
+      title: '송금 환불',
+      body: '상대방이 받지 않은 {{amount, won}}을 돌려받았어요.',
+    },
     card_reminder: {
       title: '답을 기다리고 있어요',
-      body: '채팅에서 {{amount, won}} 카드를 확인해 주세요.',
+      body: '채팅에서 대기 중인 {{amount, won}}을 확인해 주세요.',
     },
     allowance_failed: {
       title: '용돈을 보내지 못했어요',

@@ -1,14 +1,14 @@
 import type { Allowance } from '@wallet/contract';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AmountEntry } from '@/components/shared/AmountEntry';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
-import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
+import { DestructiveButton } from '@/components/shared/DestructiveButton';
 import { MoneySheet } from '@/components/shared/MoneySheet';
 import { Row } from '@/components/shared/Row';
+import { RowGroup } from '@/components/shared/RowGroup';
 import { Screen } from '@/components/shared/Screen';
 import { Sheet } from '@/components/shared/Sheet';
 import { Summary, SummaryRow } from '@/components/shared/Summary';
@@ -66,33 +66,6 @@ function TermsSummary({ amount, recipient, recipientName, timing, nextRun }: All
   );
 }
 
-function StopButton({ id }: Pick<Allowance, 'id'>) {
-  const { t } = useTranslation();
-  const blocked = useMoneyBlocked();
-  const [asking, setAsking] = useState(false);
-  return (
-    <>
-      <Button
-        compact
-        variant="destructive"
-        label={t('allowance.stop')}
-        disabled={blocked}
-        onPress={() => setAsking(true)}
-      />
-      <ConfirmSheet
-        destructive
-        open={asking}
-        title={t('allowance.stopTitle')}
-        message={t('allowance.stopMessage')}
-        confirmLabel={t('allowance.stop')}
-        closeLabel={t('common.close')}
-        onConfirm={() => stopAllowance(id)}
-        onClose={() => setAsking(false)}
-      />
-    </>
-  );
-}
-
 interface AllowanceFormScreenProps {
   edited?: Allowance;
 }
@@ -112,9 +85,9 @@ export function AllowanceFormScreen({ edited }: AllowanceFormScreenProps) {
           onPress={review}
         />
       }>
-      <Card padding="none" className="py-1">
+      <RowGroup>
         {edited ? <RecipientRow allowance={edited} /> : <RecipientChoice {...allowance} />}
-      </Card>
+      </RowGroup>
       <Card>
         <AmountEntry control={form.control} name="amount" label={t('common.amount')} />
       </Card>
@@ -122,7 +95,15 @@ export function AllowanceFormScreen({ edited }: AllowanceFormScreenProps) {
       <AppText variant="caption" className="px-1">
         {t('allowance.terms')}
       </AppText>
-      {edited && <StopButton id={edited.id} />}
+      {edited && (
+        <DestructiveButton
+          label={t('allowance.stop')}
+          question={t('allowance.stopTitle')}
+          consequence={t('allowance.stopMessage')}
+          disabled={blocked}
+          onConfirm={() => stopAllowance(edited.id)}
+        />
+      )}
       <MoneySheet action={action} title={t('allowance.confirm')}>
         <TermsSummary {...allowance} />
       </MoneySheet>

@@ -5,13 +5,12 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
-import { Card } from '@/components/shared/Card';
 import { Chip } from '@/components/shared/Chip';
 import { Icon } from '@/components/shared/Icon';
 import { PagedList } from '@/components/shared/PagedList';
+import { PressableCard } from '@/components/shared/PressableCard';
 import { Screen } from '@/components/shared/Screen';
 import { StatusView } from '@/components/shared/StatusView';
-import { Touchable } from '@/components/shared/Touchable';
 import { UNSCHEDULED, useAllowances } from '@/hooks/allowance/use-allowances';
 import { useMoneyBlocked } from '@/hooks/money/use-money-blocked';
 import { wonText } from '@/lib/format';
@@ -24,24 +23,22 @@ function AllowanceCard(allowance: Allowance) {
   const { t } = useTranslation();
   const { id, amount, nextRun, retrying } = allowance;
   return (
-    <Card padding="none">
-      <Touchable onPress={() => openAllowance(id)} className="pt-1">
-        <RecipientRow
-          allowance={allowance}
-          trailing={<Icon name="chevron-forward" size={18} colour="muted" />}
+    <PressableCard onPress={() => openAllowance(id)} className="pt-1">
+      <RecipientRow
+        allowance={allowance}
+        trailing={<Icon name="chevron-forward" size={18} colour="muted" />}
+      />
+      <View className="mx-4 flex-row flex-wrap items-center justify-between gap-2 border-t border-line py-3">
+        <AppText figures variant="title" colour="brand">
+          {wonText(amount)}
+        </AppText>
+        <Chip
+          tone={retrying ? 'caution' : 'brand'}
+          icon={retrying ? 'warning' : 'time-outline'}
+          label={t(retrying ? 'allowance.retryOn' : 'allowance.nextOn', { nextRun })}
         />
-        <View className="mx-4 flex-row flex-wrap items-center justify-between gap-2 border-t border-line py-3">
-          <AppText figures variant="title" colour="brand">
-            {wonText(amount)}
-          </AppText>
-          <Chip
-            tone={retrying ? 'caution' : 'brand'}
-            icon={retrying ? 'warning' : 'time-outline'}
-            label={t(retrying ? 'allowance.retryOn' : 'allowance.nextOn', { nextRun })}
-          />
-        </View>
-      </Touchable>
-    </Card>
+      </View>
+    </PressableCard>
   );
 }
 

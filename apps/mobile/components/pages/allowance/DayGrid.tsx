@@ -25,7 +25,7 @@ export function DayGrid({ schedule, dayValue: chosen, onChange }: DayGridProps) 
           aria-checked={dayValue === chosen}
           aria-label={timingText({ schedule, dayValue })}
           onPress={() => onChange({ schedule, dayValue })}
-          className="w-1/5 items-center justify-center min-[360px]:w-[14.28%]">
+          className="w-[14.28%] items-center justify-center narrow:w-1/5">
           <View
             className={`min-h-10 min-w-10 items-center justify-center rounded-full ${dayValue === chosen ? 'bg-brand' : 'bg-transparent'}`}>
             <AppText weight="semibold" colour={dayValue === chosen ? 'surface' : 'ink'}>

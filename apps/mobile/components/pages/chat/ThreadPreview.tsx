@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
-import { Card } from '@/components/shared/Card';
 import { Chip } from '@/components/shared/Chip';
 import { CountBadge } from '@/components/shared/CountBadge';
-import { Touchable } from '@/components/shared/Touchable';
+import { PressableCard } from '@/components/shared/PressableCard';
 import { openChat } from '@/hooks/chat/open-chat';
 import { cardHeadline, cardStateLabel } from '@/lib/chat/card-words';
 import { nameOf, personOfThread } from '@/lib/chat/person';
@@ -56,39 +55,37 @@ export function ThreadPreview({ thread }: ThreadPreviewProps) {
   ];
 
   return (
-    <Card padding="none">
-      <Touchable
-        aria-label={spoken.filter(Boolean).join(', ')}
-        onPress={() => openChat(personOfThread(thread))}
-        className="flex-row gap-3 px-4 py-3.5">
-        <PersonAvatar counterpart={counterpart} size={46} />
-        <View className="flex-1 gap-0.5">
-          <View className="flex-row items-center gap-2">
-            <AppText variant="row" numberOfLines={1} className="flex-1">
-              {nameOf(counterpart)}
-            </AppText>
-            <AppText variant="caption">{when}</AppText>
-          </View>
-          <View className="flex-row items-center gap-2">
-            {/* Only a card is previewed in teal, so a text cannot pass for one here either. */}
-            <AppText
-              colour={isCard ? 'brand' : 'muted'}
-              weight={isCard ? 'semibold' : 'regular'}
-              numberOfLines={isCard ? undefined : 1}
-              className="flex-1">
-              {preview}
-            </AppText>
-            <CountBadge count={unread} />
-          </View>
-          {mark && (
-            <Chip
-              label={mark}
-              {...(waiting && WAITING_LOOKS[waiting])}
-              className="mt-1.5 self-start"
-            />
-          )}
+    <PressableCard
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => openChat(personOfThread(thread))}
+      className="flex-row gap-3 px-4 py-3.5">
+      <PersonAvatar counterpart={counterpart} size={46} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center gap-2">
+          <AppText variant="row" numberOfLines={1} className="flex-1">
+            {nameOf(counterpart)}
+          </AppText>
+          <AppText variant="caption">{when}</AppText>
         </View>
-      </Touchable>
-    </Card>
+        <View className="flex-row items-center gap-2">
+          {/* Only a card is previewed in teal, so a text cannot pass for one here either. */}
+          <AppText
+            colour={isCard ? 'brand' : 'muted'}
+            weight={isCard ? 'semibold' : 'regular'}
+            numberOfLines={isCard ? undefined : 1}
+            className="flex-1">
+            {preview}
+          </AppText>
+          <CountBadge count={unread} />
+        </View>
+        {mark && (
+          <Chip
+            label={mark}
+            {...(waiting && WAITING_LOOKS[waiting])}
+            className="mt-1.5 self-start"
+          />
+        )}
+      </View>
+    </PressableCard>
   );
 }

@@ -24,6 +24,7 @@ export function DrawScreen() {
   return (
     <Screen
       title={t('wallet.home.draw')}
+      subtitle={t('draw.purpose')}
       footer={
         <Button icon="dice-outline" label={t('draw.submit')} disabled={blocked} onPress={review} />
       }>

@@ -2,9 +2,9 @@ import { TRANSACTION_TYPES, type HistoryLine, type TransactionType } from '@wall
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { FilterTabs } from '@/components/shared/FilterTabs';
+import { GroupHeading } from '@/components/shared/GroupHeading';
 import { PagedList } from '@/components/shared/PagedList';
 import { Screen } from '@/components/shared/Screen';
 import { StatusView } from '@/components/shared/StatusView';
@@ -19,9 +19,7 @@ function renderLine(line: HistoryLine, above: HistoryLine | undefined) {
   return (
     <>
       {day !== (above && dayHeading(above.createdAt)) && (
-        <AppText heading={2} weight="semibold" colour="muted" className="px-1 pb-2 pt-3">
-          {day}
-        </AppText>
+        <GroupHeading className="pb-2 pt-3">{day}</GroupHeading>
       )}
       <Card padding="none">
         <TransactionRow line={line} when="time" />

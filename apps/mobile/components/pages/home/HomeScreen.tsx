@@ -12,6 +12,7 @@ import { useLocked, useMe } from '@/hooks/session/use-me';
 import { useCountdown } from '@/hooks/shared/use-countdown';
 import { useNotices } from '@/hooks/wallet/use-notices';
 import { useWallet } from '@/hooks/wallet/use-wallet';
+import { openProof } from '@/lib/proof-navigation';
 
 import { LockedNotice } from '../shell/LockedNotice';
 import { BalanceFigure } from './BalanceFigure';
@@ -46,7 +47,7 @@ function AccountCautions() {
           message={t('wallet.home.numberLost')}
           action={{
             label: t('wallet.home.addNumber'),
-            onPress: () => router.push('/verify/change_number'),
+            onPress: () => openProof('change_number'),
           }}
         />
       )}

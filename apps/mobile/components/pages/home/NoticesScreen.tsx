@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
-import { Card } from '@/components/shared/Card';
 import { Chip } from '@/components/shared/Chip';
 import { IconCircle, type IconName } from '@/components/shared/Icon';
 import { PagedList } from '@/components/shared/PagedList';
+import { PressableCard } from '@/components/shared/PressableCard';
 import { Screen } from '@/components/shared/Screen';
 import { StatusView } from '@/components/shared/StatusView';
-import { Touchable } from '@/components/shared/Touchable';
 import { useMarkReadOnLeaving, useNotices } from '@/hooks/wallet/use-notices';
 import { dateText } from '@/lib/format';
 import type { Tone } from '@/theme/tones';
@@ -40,19 +39,17 @@ function NoticeCard({
   const { icon, tone, opens } = KINDS[kind];
   const because = t(`wallet.notices.causes.${cause}`, { defaultValue: '' });
   return (
-    <Card padding="none">
-      <Touchable onPress={() => router.push(opens(subjectId))} className="flex-row gap-3 p-4">
-        <IconCircle name={icon} tone={tone} />
-        <View className="flex-1 gap-1">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            <AppText variant="row">{t(`wallet.notices.${kind}.title`)}</AppText>
-            {unread && <Chip tone="accent" label={t('wallet.notices.unread')} />}
-          </View>
-          <AppText>{`${because} ${t(`wallet.notices.${kind}.body`, { amount })}`.trim()}</AppText>
-          <AppText variant="caption">{dateText(createdAt, 'dayTime')}</AppText>
+    <PressableCard onPress={() => router.push(opens(subjectId))} className="flex-row gap-3 p-4">
+      <IconCircle name={icon} tone={tone} />
+      <View className="flex-1 gap-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <AppText variant="row">{t(`wallet.notices.${kind}.title`)}</AppText>
+          {unread && <Chip tone="accent" label={t('wallet.notices.unread')} />}
         </View>
-      </Touchable>
-    </Card>
+        <AppText>{`${because} ${t(`wallet.notices.${kind}.body`, { amount })}`.trim()}</AppText>
+        <AppText variant="caption">{dateText(createdAt, 'dayTime')}</AppText>
+      </View>
+    </PressableCard>
   );
 }
 

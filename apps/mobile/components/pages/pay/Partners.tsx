@@ -1,16 +1,16 @@
 import { MERCHANT_CATEGORIES, type Merchant, type MerchantCategory } from '@wallet/contract';
-import { memo } from 'react';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
-import { Button } from '@/components/shared/Button';
+import { Card } from '@/components/shared/Card';
 import { Chip } from '@/components/shared/Chip';
 import { FilterTabs } from '@/components/shared/FilterTabs';
+import { GroupHeading } from '@/components/shared/GroupHeading';
 import { IconCircle, type IconName } from '@/components/shared/Icon';
-import { QueryView } from '@/components/shared/QueryView';
+import { PagedList } from '@/components/shared/PagedList';
 import { Row } from '@/components/shared/Row';
-import { RowGroup } from '@/components/shared/RowGroup';
 import { StatusView } from '@/components/shared/StatusView';
 import { usePartners } from '@/hooks/pay/use-partners';
 
@@ -43,51 +43,50 @@ function PartnerRow({ name, category, discountRate, pointsEligible }: Merchant) 
   );
 }
 
-/** Memoised, as the code's countdown redraws the screen around it every second. */
-export const Partners = memo(function Partners() {
+const renderPartner = (merchant: Merchant) => (
+  <Card padding="none">
+    <PartnerRow {...merchant} />
+  </Card>
+);
+
+/** The partners by category, below `children`, which scroll with them. */
+export function Partners({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const { category, setCategory, partners } = usePartners();
   const categories = [undefined, ...MERCHANT_CATEGORIES].map((value) => ({
     value,
     label: t(`pay.partners.categories.${value ?? 'all'}`),
   }));
-  return (
-    <View className="gap-2">
-      <RowGroup title={t('pay.partners.title')}>
+  const header = (
+    <View className="pb-3">
+      <View className="gap-4 pb-6">{children}</View>
+      <GroupHeading>{t('pay.partners.title')}</GroupHeading>
+      <AppText variant="caption" className="px-1 pt-0.5">
+        {t('pay.partners.discountTerms')}
+      </AppText>
+      <View className="-mx-4">
         <FilterTabs
           label={t('pay.partners.category')}
           options={categories}
           value={category}
           onChange={setCategory}
         />
-        <View className="pt-1">
-          <QueryView query={partners}>
-            {(merchants) =>
-              merchants.length === 0 ? (
-                <StatusView
-                  icon="storefront-outline"
-                  title={t('pay.partners.empty')}
-                  message={t('pay.partners.emptyHint')}
-                />
-              ) : (
-                merchants.map((merchant) => <PartnerRow key={merchant.id} {...merchant} />)
-              )
-            }
-          </QueryView>
-        </View>
-        {partners.hasNextPage && (
-          <Button
-            compact
-            variant="link"
-            label={t('pay.partners.more')}
-            busy={partners.isFetchingNextPage}
-            onPress={partners.fetchNextPage}
-          />
-        )}
-      </RowGroup>
-      <AppText variant="caption" className="px-1">
-        {t('pay.partners.discountTerms')}
-      </AppText>
+      </View>
     </View>
   );
-});
+  return (
+    <PagedList
+      query={partners}
+      header={header}
+      keepsPlace={false}
+      renderItem={renderPartner}
+      empty={
+        <StatusView
+          icon="storefront-outline"
+          title={t('pay.partners.empty')}
+          message={t('pay.partners.emptyHint')}
+        />
+      }
+    />
+  );
+}

@@ -22,26 +22,27 @@ export function PayTabScreen() {
     <Banner icon="videocam-off-outline" message={t('pay.scan.noCamera')} />
   );
   return (
-    <Screen tab title={t('tabs.pay')} gutter="list">
-      {noCamera}
-      <PayCodeCard payCode={payCode}>
-        {!payCode.code && (
+    <Screen tab title={t('tabs.pay')} scroll={false}>
+      <Partners>
+        {noCamera}
+        <PayCodeCard payCode={payCode}>
+          {!payCode.code && (
+            <Button
+              label={t(payCode.expired ? 'pay.code.renew' : 'pay.code.show')}
+              disabled={blocked}
+              onPress={payCode.ask}
+            />
+          )}
           <Button
-            label={t(payCode.expired ? 'pay.code.renew' : 'pay.code.show')}
+            compact
+            variant="secondary"
+            icon="scan-outline"
+            label={t('pay.scan.title')}
             disabled={blocked}
-            onPress={payCode.ask}
+            onPress={scan.start}
           />
-        )}
-        <Button
-          compact
-          variant="secondary"
-          icon="scan-outline"
-          label={t('pay.scan.title')}
-          disabled={blocked}
-          onPress={scan.start}
-        />
-      </PayCodeCard>
-      <Partners />
+        </PayCodeCard>
+      </Partners>
       <MoneySheet action={payCode.action} title={t('pay.code.show')}>
         {noCamera}
       </MoneySheet>

@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/shared/Banner';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { Chip } from '@/components/shared/Chip';
-import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
+import { DestructiveButton } from '@/components/shared/DestructiveButton';
 import { QueryView } from '@/components/shared/QueryView';
 import { Screen } from '@/components/shared/Screen';
 import { StatusView } from '@/components/shared/StatusView';
@@ -54,7 +53,6 @@ interface LinkedPointsCardProps {
 function LinkedPointsCard({ last4 }: LinkedPointsCardProps) {
   const { t } = useTranslation();
   const online = useOnline();
-  const [asking, setAsking] = useState(false);
   return (
     <>
       <Card padding="none">
@@ -66,20 +64,12 @@ function LinkedPointsCard({ last4 }: LinkedPointsCardProps) {
           <Chip tone="positive" icon="checkmark" label={t('pay.points.linked')} />
         </StatusView>
       </Card>
-      <Button
-        variant="destructive"
+      <DestructiveButton
         label={t('wallet.sources.unlink')}
+        question={t('pay.points.unlinkTitle')}
+        consequence={t('pay.points.unlinkMessage')}
         disabled={!online}
-        onPress={() => setAsking(true)}
-      />
-      <ConfirmSheet
-        destructive
-        open={asking}
-        title={t('pay.points.unlinkTitle')}
-        message={t('pay.points.unlinkMessage')}
-        confirmLabel={t('wallet.sources.unlink')}
         onConfirm={removePointsCard}
-        onClose={() => setAsking(false)}
       />
     </>
   );

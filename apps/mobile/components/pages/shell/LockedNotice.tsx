@@ -7,6 +7,7 @@ import { Card } from '@/components/shared/Card';
 import { StatusView } from '@/components/shared/StatusView';
 import { SupportButton } from '@/components/shared/SupportButton';
 import { useMe } from '@/hooks/session/use-me';
+import { openProof } from '@/lib/proof-navigation';
 
 const LIFTED_FIRST = ['pin', 'owner'] as const;
 
@@ -26,7 +27,7 @@ export function LockedNotice() {
       {reason !== 'operator' && (
         <Button
           label={t('locked.unlock')}
-          onPress={() => router.push(`/verify/${reason === 'pin' ? 'reset_pin' : 'unlock'}`)}
+          onPress={() => openProof(reason === 'pin' ? 'reset_pin' : 'unlock')}
         />
       )}
       <View className="flex-row flex-wrap gap-2">

@@ -5,12 +5,12 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
-import { Card } from '@/components/shared/Card';
+import { GroupHeading } from '@/components/shared/GroupHeading';
 import { Icon, IconCircle } from '@/components/shared/Icon';
 import { PagedList } from '@/components/shared/PagedList';
+import { PressableCard } from '@/components/shared/PressableCard';
 import { Screen } from '@/components/shared/Screen';
 import { StatusView } from '@/components/shared/StatusView';
-import { Touchable } from '@/components/shared/Touchable';
 import { useCatalogue } from '@/hooks/shop/use-coupons';
 import { wonText } from '@/lib/format';
 
@@ -18,23 +18,21 @@ import { SavingChip } from './SavingChip';
 
 function ProductCard(product: CouponProduct) {
   return (
-    <Card padding="none">
-      <Touchable
-        onPress={() => router.push(`/coupons/${product.id}`)}
-        className="flex-row items-center gap-3 p-4">
-        <IconCircle tile name="gift-outline" tone="accent" size={56} />
-        <View className="flex-1 gap-1">
-          <AppText variant="row">{product.title}</AppText>
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            <AppText figures variant="row" weight="bold" colour="brand">
-              {wonText(product.price)}
-            </AppText>
-            <SavingChip {...product} />
-          </View>
+    <PressableCard
+      onPress={() => router.push(`/coupons/${product.id}`)}
+      className="flex-row items-center gap-3 p-4">
+      <IconCircle tile name="gift-outline" tone="accent" size={56} />
+      <View className="flex-1 gap-1">
+        <AppText variant="row">{product.title}</AppText>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <AppText figures variant="row" weight="bold" colour="brand">
+            {wonText(product.price)}
+          </AppText>
+          <SavingChip {...product} />
         </View>
-        <Icon name="chevron-forward" size={18} colour="muted" />
-      </Touchable>
-    </Card>
+      </View>
+      <Icon name="chevron-forward" size={18} colour="muted" />
+    </PressableCard>
   );
 }
 
@@ -56,13 +54,7 @@ export function ShopScreen() {
       }>
       <PagedList
         query={useCatalogue()}
-        header={
-          <View className="px-2 pb-2">
-            <AppText heading={2} weight="semibold" colour="muted">
-              {t('shop.catalogue')}
-            </AppText>
-          </View>
-        }
+        header={<GroupHeading className="pb-2">{t('shop.catalogue')}</GroupHeading>}
         renderItem={(product) => <ProductCard {...product} />}
         empty={
           <StatusView

@@ -22,7 +22,7 @@ export function ShareRows({ form, rows, way }: Pick<SplitForm, 'form' | 'rows' |
             {wonText(evenShare)}
           </AppText>
         ) : (
-          <View className="mt-2 w-full min-[360px]:mt-0 min-[360px]:w-28">
+          <View className="w-[7rem] max-w-full narrow:mt-2 narrow:w-full">
             <AmountField
               hideLabel
               control={form.control}

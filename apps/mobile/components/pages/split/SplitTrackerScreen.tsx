@@ -1,14 +1,12 @@
 import type { SplitShare } from '@wallet/contract';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
-import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { Chip } from '@/components/shared/Chip';
-import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
+import { DestructiveButton } from '@/components/shared/DestructiveButton';
 import { QueryView } from '@/components/shared/QueryView';
 import { RowGroup } from '@/components/shared/RowGroup';
 import { Screen } from '@/components/shared/Screen';
@@ -52,7 +50,6 @@ export function SplitTrackerScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useSplit(id);
   const blocked = useMoneyBlocked();
-  const [stopping, setStopping] = useState(false);
   return (
     <Screen title={t('split.tracker.title')} gutter="list">
       <QueryView query={query}>
@@ -67,26 +64,17 @@ export function SplitTrackerScreen() {
               ))}
             </RowGroup>
             {split.status === 'open' && (
-              <Button
-                variant="destructive"
+              <DestructiveButton
                 label={t('split.tracker.stop')}
+                question={t('split.tracker.stopTitle')}
+                consequence={t('split.tracker.stopMessage')}
                 disabled={blocked}
-                onPress={() => setStopping(true)}
+                onConfirm={() => stopSplit(id)}
               />
             )}
           </>
         )}
       </QueryView>
-      <ConfirmSheet
-        destructive
-        open={stopping}
-        title={t('split.tracker.stopTitle')}
-        message={t('split.tracker.stopMessage')}
-        confirmLabel={t('split.tracker.stop')}
-        closeLabel={t('common.close')}
-        onConfirm={() => stopSplit(id)}
-        onClose={() => setStopping(false)}
-      />
     </Screen>
   );
 }

@@ -2,21 +2,18 @@ import type { SplitGroup } from '@wallet/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/shared/Card';
 import { PagedList } from '@/components/shared/PagedList';
+import { PressableCard } from '@/components/shared/PressableCard';
 import { Screen } from '@/components/shared/Screen';
 import { StatusView } from '@/components/shared/StatusView';
-import { Touchable } from '@/components/shared/Touchable';
 import { useSplits } from '@/hooks/split/use-splits';
 
 import { SplitProgress } from './SplitProgress';
 
 const renderSplit = (split: SplitGroup) => (
-  <Card padding="none">
-    <Touchable onPress={() => router.push(`/split/${split.id}`)} className="p-4">
-      <SplitProgress split={split} />
-    </Touchable>
-  </Card>
+  <PressableCard onPress={() => router.push(`/split/${split.id}`)} className="p-4">
+    <SplitProgress split={split} />
+  </PressableCard>
 );
 
 export function SplitsScreen() {

@@ -19,7 +19,7 @@ export function TransferSummary({ counterpart, amount, note }: TransferSummaryPr
   return (
     <View className="rounded-card bg-inset">
       <PersonRow counterpart={counterpart} />
-      <View className="mx-4 overflow-hidden border-t border-inactive py-3">
+      <View className="mx-4 overflow-hidden border-t border-inactive py-3 short:py-2">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           <AppText variant="headline" colour="brand">
             {figure}
