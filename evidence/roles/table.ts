@@ -83,7 +83,7 @@ export const API_TABLE: Record<RouteName, Row> = {
   listFundingSources: MEMBERS,
   linkFundingSource: MEMBERS,
   listNotices: MEMBERS,
-  listMerchants: MEMBERS,
+  listPartners: MEMBERS,
   readPointsCard: MEMBERS,
   linkPointsCard: MEMBERS,
   unlinkPointsCard: MEMBERS,

@@ -37,7 +37,7 @@ test.runIf(serverUrl)('nodes that start together share one outside world', async
   );
   expect(await one.sandbox.charges()).toMatchObject([{ amount: 10_000 }]);
   expect(await two.sandbox.tills()).toEqual(await one.sandbox.tills());
-  expect((await one.call('listMerchants', { as: member })).items).toHaveLength(9);
+  expect((await one.call('listPartners', { as: member })).items).toHaveLength(9);
 });
 
 test('a restart keeps PINs, lines, texts, tills and the clock', async () => {
@@ -53,7 +53,7 @@ test('a restart keeps PINs, lines, texts, tills and the clock', async () => {
   expect(await outside(again)).toEqual(seen);
   expect(await again.sandbox.now()).toSatisfy((now) => now >= movedTo);
   await topUp(again, member, 10_000);
-  expect((await again.call('listMerchants', { as: member })).items).toHaveLength(9);
+  expect((await again.call('listPartners', { as: member })).items).toHaveLength(9);
 });
 
 test('a port in use is named, and the failed start holds on to nothing', async () => {

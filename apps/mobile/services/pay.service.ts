@@ -2,8 +2,8 @@ import { routes, type QueryOf } from '@wallet/contract';
 
 import { call } from '@/lib/api';
 
-export const listMerchants = (query: QueryOf<typeof routes.listMerchants>) =>
-  call(routes.listMerchants, { query });
+export const listPartners = (query: QueryOf<typeof routes.listPartners>) =>
+  call(routes.listPartners, { query });
 
 export const readPayToken = (id: string) => call(routes.readPayToken, { params: { id } });
 

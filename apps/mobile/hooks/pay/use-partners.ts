@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { useOnline } from '@/hooks/shared/use-online';
 import { usePagedQuery } from '@/hooks/shared/use-paged-query';
-import { listMerchants } from '@/services/pay.service';
+import { listPartners } from '@/services/pay.service';
 
 export function usePartners() {
   const [category, setCategory] = useState<MerchantCategory>();
@@ -12,7 +12,7 @@ export function usePartners() {
   const placeholderData = useOnline() ? keepPreviousData : undefined;
   const partners = usePagedQuery(
     ['partners', category],
-    (cursor) => listMerchants({ category, cursor }),
+    (cursor) => listPartners({ category, cursor }),
     { placeholderData }
   );
   return { category, setCategory, partners };

@@ -6,7 +6,7 @@ const world = useWorld();
 
 test('partners are listed whole or by category, a page at a time', async () => {
   const member = await join(world);
-  const list = (query) => world.call('listMerchants', { as: member, query });
+  const list = (query) => world.call('listPartners', { as: member, query });
   const categoriesOf = ({ items }) => items.map(({ category }) => category);
   expect(categoriesOf(await list()).sort()).toEqual(MERCHANT_CATEGORIES.toSorted());
 

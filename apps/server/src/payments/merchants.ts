@@ -51,7 +51,7 @@ export function mountMerchants(api: Api, { db, find }: Services): void {
     return key ? { merchantId: key.merchantId } : refuse('unauthorized');
   });
 
-  api.handle(routes.listMerchants, async ({ query: { category, cursor } }) => {
+  api.handle(routes.listPartners, async ({ query: { category, cursor } }) => {
     const partners = db.selectFrom('merchants').selectAll().where('active', '=', true);
     const wanted = category ? partners.where('category', '=', category) : partners;
     const { items, next } = await pageById(wanted, cursor);

@@ -152,7 +152,7 @@ export const paymentsRefusals = {
 } as const;
 
 export const paymentsRoutes = defineRoutes({
-  listMerchants: {
+  listPartners: {
     method: 'GET',
     path: '/merchants',
     summary: 'The partner merchants',

@@ -155,7 +155,7 @@ describe('partners', () => {
     discountRate: '10',
     pointsEligible: 'false',
   };
-  const newestPartner = async () => (await world.call('listMerchants', { as: member })).items[0];
+  const newestPartner = async () => (await world.call('listPartners', { as: member })).items[0];
 
   test('a merchant is added, given one key, suspended, and loses the key', async () => {
     await topUp(world, member, 10_000);
