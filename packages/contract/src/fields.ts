@@ -97,8 +97,9 @@ export const flagField = () => boolean().strict();
 export const choiceField = <Choice extends string>(choices: readonly Choice[]) =>
   stringField<Choice>().oneOf(choices);
 
-export const idField = () =>
-  cleanedField((typed) => typed.toLowerCase()).matches(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/);
+export const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
+
+export const idField = () => cleanedField((typed) => typed.toLowerCase()).matches(UUID_PATTERN);
 
 export const phoneField = () => parsedField(parsePhone);
 

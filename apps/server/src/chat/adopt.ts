@@ -54,7 +54,7 @@ async function mergeIntoPair(step: Step, waiting: SideRow, holderId: string): Pr
   const { own, peer } = pair;
   own.typedPhone = waiting.typedPhone;
   own.hasSentMoney ||= waiting.hasSentMoney;
-  own.recentSends = { ...own.recentSends, ...waiting.recentSends };
+  own.recentSends = [...own.recentSends, ...waiting.recentSends];
   for (const card of cards) {
     withdrawInvitation(step, waiting, card);
     const isOpen = cardStatusAt(card, step.now) === 'pending';

@@ -28,7 +28,7 @@ export const newSide = (identity: SideIdentity): SideRow => ({
   knowsName: false,
   blocked: false,
   hasSentMoney: false,
-  recentSends: {},
+  recentSends: [],
   invitedOn: null,
   invitationCount: 0,
   ...identity,

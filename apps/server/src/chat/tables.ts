@@ -23,8 +23,8 @@ export interface SideRow {
   /** The owner has blocked the peer. */
   blocked: boolean;
   hasSentMoney: boolean;
-  /** By amount, when the owner last sent it, in milliseconds. For the repeat guard. */
-  recentSends: Record<number, number>;
+  /** When the owner last sent each amount, for the repeat guard. */
+  recentSends: { amount: Won; atMs: number }[];
   /** The Seoul date that `invitationCount` is for. */
   invitedOn: string | null;
   invitationCount: number;

@@ -7,7 +7,6 @@ import {
   numberKey,
   type Command,
   type Member,
-  type MemberRow,
   type Step,
 } from '../ledger';
 import { newId } from '../platform/ids';
@@ -111,13 +110,11 @@ export async function holderOf(step: Step, phone: Phone): Promise<Member | undef
  * The member whom a number reaches, after asking the carrier again if its last word is old. If
  * the carrier cannot say, the masked name is the sender's guard. Call it outside any command.
  */
-export async function reachMember(
-  services: Services,
-  phone: Phone
-): Promise<MemberRow | undefined> {
+export async function reachMember(services: Services, phone: Phone) {
   const { find, clock, runner } = services;
-  const member = await find('members', { phone });
+  const findHolder = () => find('members', { phone }, ['id', 'lineCheckedAt']);
+  const member = await findHolder();
   if (!member || clock.now() <= after(member.lineCheckedAt, LINE_CHECK_LIFE_MS)) return member;
   await runner.run(await checkRecycling(services, phone, 'reach'));
-  return find('members', { phone });
+  return findHolder();
 }

@@ -34,13 +34,11 @@ export function sendMoney(
 
 /** An app that was killed has forgotten its request id, so only this can catch its second try. */
 export function guardRepeat(side: SideRow, amount: Won, now: Date, isConfirmed = false): void {
-  const cutOffMs = now.getTime() - REPEAT_GUARD_MS;
-  const sentAtMs = side.recentSends[amount] ?? 0;
-  if (sentAtMs > cutOffMs && !isConfirmed) {
-    refuse('possible_repeat', { sentAt: new Date(sentAtMs).toISOString() });
-  }
-  const recent = Object.entries(side.recentSends).filter(([, atMs]) => atMs > cutOffMs);
-  side.recentSends = { ...Object.fromEntries(recent), [amount]: now.getTime() };
+  const recent = side.recentSends.filter(({ atMs }) => now.getTime() - atMs < REPEAT_GUARD_MS);
+  const same = recent.find((sent) => sent.amount === amount);
+  if (same && !isConfirmed)
+    refuse('possible_repeat', { sentAt: new Date(same.atMs).toISOString() });
+  side.recentSends = [...recent.filter((sent) => sent !== same), { amount, atMs: now.getTime() }];
 }
 
 /** The requests of splits and draws do not count. */

@@ -4,8 +4,8 @@ import { mergeWrites } from '../../platform/database/merge-writes';
 import { createQueryBuilder } from '../../platform/database/query-builder';
 import type { Platform } from '../../platform/platform';
 import { decideOnce, type Command, type Decision } from './command';
-import { memberIdOf, type Key } from './keys';
-import { Step, type Member } from './step';
+import { isMemberKey, memberIdOf, type Key } from './keys';
+import { Step, type Member, type Reads } from './step';
 
 export interface KeyedCommand {
   command: Command<unknown>;
@@ -31,7 +31,7 @@ export async function commitBatch<Item extends KeyedCommand>(
   let discard = false;
   try {
     const decided = await lockAndDecide(platform, connection, batch);
-    const writes = decided.map(([, { changes }]) => changes.flatMap((kept) => kept.writes));
+    const writes = decided.map(([, { changes }]) => changes?.writes ?? []);
     await allFinished(
       mergeWrites(platform.bulkSql, writes).map(async ({ statement, rows }) =>
         connection.query(statement.sql, [JSON.stringify(rows)])
@@ -78,16 +78,16 @@ async function lockAndDecide<Item extends KeyedCommand>(
   );
 }
 
-async function loadMembers(find: Find, keys: Key[]): Promise<Map<string, Member>> {
-  const ids = keys.flatMap((key) => memberIdOf(key) ?? []);
+async function loadMembers(find: Find, keys: Key[]): Promise<Reads['members']> {
+  const memberKeys = keys.filter(isMemberKey);
   const [rows, wallets] = await Promise.all([
-    Promise.all(ids.map((id) => find('members', { id }))),
-    Promise.all(ids.map((memberId) => find('wallets', { memberId }))),
+    Promise.all(memberKeys.map((key) => find('members', { id: memberIdOf(key) }))),
+    Promise.all(memberKeys.map((key) => find('wallets', { memberId: memberIdOf(key) }))),
   ]);
-  const members = new Map<string, Member>();
-  rows.forEach((row, at) => {
-    const wallet = wallets[at];
-    if (row && wallet) members.set(row.id, Object.assign(row, { wallet }));
+  const members = new Map<string, { key: Key; member: Member }>();
+  memberKeys.forEach((key, at) => {
+    const [row, wallet] = [rows[at], wallets[at]];
+    if (row && wallet) members.set(row.id, { key, member: Object.assign(row, { wallet }) });
   });
   return members;
 }

@@ -34,6 +34,13 @@ export class Changes {
     this.hasDueJobs ||= dueAt <= this.now;
   }
 
+  /** Takes in changes that are to happen before these. */
+  beginWith(earlier: Changes): void {
+    this.writes.unshift(...earlier.writes);
+    this.announcements.unshift(...earlier.announcements);
+    this.hasDueJobs ||= earlier.hasDueJobs;
+  }
+
   /** Tells a member's open apps what to fetch again. */
   tell(memberId: string, topic: LiveEvent['topic'], id?: string): void {
     const isTold = this.announcements.some(

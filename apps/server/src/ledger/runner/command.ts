@@ -28,7 +28,7 @@ export type Verdict = { result: unknown } | { refusal: Refusal } | { missingKeys
 
 export interface Decision {
   verdict: Verdict;
-  changes: Changes[];
+  changes?: Changes;
 }
 
 const DONE_STATUS = 200;
@@ -48,7 +48,7 @@ export async function decideOnce(
   earlier: OutcomeRow | undefined
 ): Promise<Decision> {
   const { once } = command;
-  if (once && earlier) return { verdict: replay(earlier, once), changes: [] };
+  if (once && earlier) return { verdict: replay(earlier, once) };
 
   function remember(changes: Changes, status: number, body: unknown) {
     if (!once) return;
@@ -65,14 +65,15 @@ export async function decideOnce(
   try {
     const result = await command.decide(step);
     remember(step, DONE_STATUS, result ?? null);
-    return { verdict: { result }, changes: [step.evenIfRefused, step] };
+    step.beginWith(step.evenIfRefused);
+    return { verdict: { result }, changes: step };
   } catch (error) {
-    if (error instanceof KeysMissing) return { verdict: { missingKeys: error.keys }, changes: [] };
+    if (error instanceof KeysMissing) return { verdict: { missingKeys: error.keys } };
     if (!(error instanceof Refusal)) throw error;
     // An outage is no answer, so the same id may be tried again.
     if (error.problem.status < 500)
       remember(step.evenIfRefused, error.problem.status, error.problem);
-    return { verdict: { refusal: error }, changes: [step.evenIfRefused] };
+    return { verdict: { refusal: error }, changes: step.evenIfRefused };
   }
 }
 

@@ -11,8 +11,8 @@ export const memberKey = (memberId: string): Key => `${MEMBER_PREFIX}${memberId}
 /** Covers who holds a number, and what waits for it while nobody does. */
 export const numberKey = (phone: Phone): Key => `number:${phone}`;
 
-export const memberIdOf = (key: Key): string | undefined =>
-  key.startsWith(MEMBER_PREFIX) ? key.slice(MEMBER_PREFIX.length) : undefined;
+export const isMemberKey = (key: Key): boolean => key.startsWith(MEMBER_PREFIX);
+export const memberIdOf = (key: Key): string => key.slice(MEMBER_PREFIX.length);
 
 /** Stops a command that needs more keys than it named. The runner starts it again with them. */
 export class KeysMissing extends Error {

@@ -67,9 +67,8 @@ export class Runner {
     } catch (error) {
       return this.#recover(batch, error);
     }
-    const changes = decided.flatMap(([, decision]) => decision.changes);
-    this.platform.live.publish(changes.flatMap(({ announcements }) => announcements));
-    if (changes.some(({ hasDueJobs }) => hasDueJobs)) this.platform.jobs.wake();
+    this.platform.live.publish(decided.flatMap(([, { changes }]) => changes?.announcements ?? []));
+    if (decided.some(([, { changes }]) => changes?.hasDueJobs)) this.platform.jobs.wake();
     for (const [waiting, { verdict }] of decided) this.#answer(waiting, verdict);
   }
 

@@ -15,7 +15,7 @@ export interface Reads {
   now: Date;
   find: Find;
   db: Pick<Db, 'selectFrom' | 'selectNoFrom'>;
-  members: ReadonlyMap<string, Member>;
+  members: ReadonlyMap<string, { key: Key; member: Member }>;
 }
 
 /**
@@ -46,7 +46,8 @@ export class Step extends Changes {
   }
 
   member(memberId: string): Member {
-    this.hold(memberKey(memberId));
-    return this.reads.members.get(memberId) ?? refuse('not_found');
+    const loaded = this.reads.members.get(memberId);
+    this.hold(loaded?.key ?? memberKey(memberId));
+    return loaded?.member ?? refuse('not_found');
   }
 }

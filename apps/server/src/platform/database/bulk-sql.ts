@@ -10,6 +10,8 @@ export interface RowAct {
   where?: object;
   /** The columns to write. */
   values?: object;
+  /** The columns to read, if not all. */
+  only?: readonly string[];
 }
 
 export interface Column {
@@ -28,7 +30,8 @@ interface StoredTable {
 export interface BulkStatement {
   verb: Verb;
   where: Column[];
-  set: Column[];
+  /** The columns that it writes, or the only ones that it reads. */
+  named: Column[];
   sql: string;
   /** The table's fields that JSON carries as text, and code knows as dates. */
   instants: string[];
@@ -59,18 +62,18 @@ export class BulkSql {
     return new BulkSql(new Map(tables));
   }
 
-  statementFor({ verb, table, where = {}, values = {} }: RowAct): BulkStatement {
+  statementFor({ verb, table, where = {}, values = {}, only }: RowAct): BulkStatement {
     const stored = this.tables.get(table);
     if (!stored) throw new Error(`There is no table ${table}`);
     const whereFields = Object.keys(where);
-    const setFields = definedKeys(values);
+    const otherFields = only ?? definedKeys(values);
     const known = stored.statements.find(
       (statement) =>
         statement.verb === verb &&
         namesFields(statement.where, whereFields) &&
-        namesFields(statement.set, setFields)
+        namesFields(statement.named, otherFields)
     );
-    return known ?? addStatement(stored, verb, whereFields, setFields);
+    return known ?? addStatement(stored, verb, whereFields, otherFields);
   }
 }
 
@@ -80,25 +83,30 @@ function definedKeys(values: object): string[] {
   return keys;
 }
 
-const namesFields = (columns: Column[], fields: string[]) =>
+const namesFields = (columns: Column[], fields: readonly string[]) =>
   columns.length === fields.length && columns.every(({ field }, at) => field === fields[at]);
 
-function addStatement(table: StoredTable, verb: Verb, whereFields: string[], setFields: string[]) {
+function addStatement(
+  table: StoredTable,
+  verb: Verb,
+  whereFields: string[],
+  otherFields: readonly string[]
+) {
   function columnOf(field: string): Column {
     const column = table.columns.find((stored) => stored.field === field);
     if (!column) throw new Error(`${table.name} has no column for ${field}`);
     return column;
   }
-  const [where, set] = [whereFields.map(columnOf), setFields.map(columnOf)];
+  const [where, named] = [whereFields.map(columnOf), otherFields.map(columnOf)];
   const instants = table.columns
     .filter(({ type }) => type.startsWith('timestamp'))
     .map(({ field }) => field);
-  const statement = { verb, where, set, instants, sql: writeSql(table, verb, where, set) };
+  const statement = { verb, where, named, instants, sql: writeSql(table, verb, where, named) };
   table.statements.push(statement);
   return statement;
 }
 
-function writeSql(table: StoredTable, verb: Verb, where: Column[], set: Column[]): string {
+function writeSql(table: StoredTable, verb: Verb, where: Column[], named: Column[]): string {
   const rows = 'jsonb_array_elements($1::text::jsonb) with ordinality given (cells, place)';
   const cell = ({ type }: Column, at: number) => `(given.cells ->> ${at})::${type}`;
   const match = where
@@ -108,17 +116,18 @@ function writeSql(table: StoredTable, verb: Verb, where: Column[], set: Column[]
 
   switch (verb) {
     case 'select': {
-      const fields = table.columns.map(({ name, field }) => `stored."${name}" as "${field}"`);
+      const wanted = named.length > 0 ? named : table.columns;
+      const fields = wanted.map(({ name, field }) => `stored."${name}" as "${field}"`);
       const one = `select ${fields.join()} from ${target} where ${match} limit 1`;
       const each = `select (select row_to_json(found) from (${one}) found) from ${rows} order by given.place`;
       return `select array_to_json(array(${each})) as found`;
     }
     case 'insert': {
-      const names = set.map(({ name }) => `"${name}"`);
-      return `insert into ${target} (${names.join()}) select ${set.map(cell).join()} from ${rows}`;
+      const names = named.map(({ name }) => `"${name}"`);
+      return `insert into ${target} (${names.join()}) select ${named.map(cell).join()} from ${rows}`;
     }
     case 'update': {
-      const changes = set.map(
+      const changes = named.map(
         (column, at) => `"${column.name}" = ${cell(column, where.length + at)}`
       );
       return `update ${target} set ${changes.join()} from ${rows} where ${match}`;
@@ -139,10 +148,10 @@ function asSought(cell: string, verb: Verb, at: number): string {
 }
 
 /** A row as its statement takes it: the cells that pick it, then those to write. */
-export function cellsOf({ where, set }: BulkStatement, act: Pick<RowAct, 'where' | 'values'>) {
+export function cellsOf({ where, named }: BulkStatement, act: Pick<RowAct, 'where' | 'values'>) {
   const cells = [];
   for (const column of where) cells.push(cellOf(column, act.where));
-  for (const column of set) cells.push(cellOf(column, act.values));
+  if (act.values) for (const column of named) cells.push(cellOf(column, act.values));
   return cells;
 }
 

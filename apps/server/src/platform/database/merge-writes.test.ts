@@ -46,10 +46,10 @@ test('merged writes leave what the same writes would, made one at a time', () =>
       }
       const merged = new Map();
       for (const { statement, rows } of mergeWrites(bulkSql, lists)) {
-        const { verb, sql, where, set } = statement;
+        const { verb, sql, where, named } = statement;
         const [table] = /parents|children/.exec(sql);
         for (const cells of rows) {
-          const row = [...where, ...set].map(({ field }, at) => [field, cells[at]]);
+          const row = [...where, ...named].map(({ field }, at) => [field, cells[at]]);
           apply(merged, verb, table, Object.fromEntries(row));
         }
       }

@@ -2,9 +2,9 @@ import type { IncomingHttpHeaders } from 'node:http';
 
 import {
   API_PREFIX,
-  idField,
   REQUEST_ID_HEADER,
   SERVER_TIME_HEADER,
+  UUID_PATTERN,
   type Access,
   type BodyOf,
   type ParamsOf,
@@ -53,8 +53,6 @@ export interface Call<R extends Route> {
   query: QueryOf<R>;
   body: BodyOf<R>;
 }
-
-const requestIdSchema = idField().required();
 
 /** Serves the contract's routes: it names the caller, checks the input, and then calls a feature. */
 export class Api {
@@ -143,7 +141,7 @@ function parseRequestId(header: string | string[] | undefined): string {
   const id = String(header)
     .replace(/^"(.*)"$/, '$1')
     .toLowerCase();
-  return requestIdSchema.isValidSync(id) ? id : refuseField(REQUEST_ID_HEADER, 'invalid');
+  return UUID_PATTERN.test(id) ? id : refuseField(REQUEST_ID_HEADER, 'invalid');
 }
 
 /** `?type=&month=` asks for no filter. */
