@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { useWorld } from '@wallet/testkit';
 import { addCrowd } from '@wallet/testkit/crowd';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, test, vi } from 'vitest';
 
 import { DatabaseUnavailable } from '../../platform/database/driver';
 import { refuse } from '../../platform/refusal';
@@ -79,6 +79,14 @@ test('a refusal, a bug and a write that the database rejects each undo only thei
     'fulfilled',
   ]);
   expect(await balancesOf(pairs.flat())).toEqual([...Array(6).fill(10_000), 9000, 11_000]);
+});
+
+test('a lone command that fails once, as the loser of a deadlock does, is run again', async () => {
+  const [pair] = takePairs(1);
+  const ending = vi.fn().mockRejectedValueOnce(new Error('deadlock')).mockResolvedValue('sent');
+
+  await expect(world.services.runner.run(sending(pair, ending))).resolves.toBe('sent');
+  expect(await balancesOf(pair)).toEqual([9000, 11_000]);
 });
 
 test('a command that finds it needs more keys starts again, and acts once', async () => {

@@ -60,12 +60,12 @@ export class Runner {
     }
   }
 
-  async #commit(batch: Waiting[]): Promise<void> {
+  async #commit(batch: Waiting[], { isLastTry = false } = {}): Promise<void> {
     let decided;
     try {
       decided = await commitBatch(this.platform, batch);
     } catch (error) {
-      return this.#recover(batch, error);
+      return isLastTry ? batch[0]?.reject(error) : this.#recover(batch, error);
     }
     this.platform.live.publish(decided.flatMap(([, { changes }]) => changes?.announcements ?? []));
     if (decided.some(([, { changes }]) => changes?.hasDueJobs)) this.platform.jobs.wake();
@@ -77,8 +77,8 @@ export class Runner {
     await Promise.all(
       batch.map(async (waiting) => {
         const mightHappenTwice = error instanceof CommitUnconfirmed && !waiting.command.once;
-        if (batch.length === 1 || mightHappenTwice) waiting.reject(error);
-        else await this.#commit([waiting]);
+        if (mightHappenTwice) waiting.reject(error);
+        else await this.#commit([waiting], { isLastTry: true });
       })
     );
   }
