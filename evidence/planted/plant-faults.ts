@@ -13,7 +13,7 @@ const ROOT = path.join(import.meta.dirname, '../..');
 
 /** Each takes a dozen of the database's connections. */
 const RUNS_AT_ONCE = Math.min(availableParallelism(), 4);
-const RUN = ['--actions', '6000', '--circles', '10'];
+const RUN = ['--actions', '4000', '--circles', '10'];
 
 const sourceOf = ({ file }: Plant) => path.join(ROOT, 'apps/server/src', file);
 

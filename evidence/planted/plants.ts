@@ -53,8 +53,9 @@ export const PLANTS: Plant[] = [
   {
     fault: 'a refused command keeps its writes',
     file: 'ledger/runner/command.ts',
-    right: 'changes: [step.evenIfRefused] }',
-    wrong: 'changes: [step.evenIfRefused, step] }',
+    right: 'return { verdict: { refusal: error }, changes: step.evenIfRefused }',
+    wrong:
+      'step.beginWith(step.evenIfRefused); return { verdict: { refusal: error }, changes: step }',
   },
   {
     fault: 'two commands on one wallet share a commit',

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { readAll } from '../requests/pages';
 import type { Circle } from './circle';
 import { dateOf, dayOf } from './model/calendar';
-import type { Line, Person } from './model/person';
+import type { Line } from './model/person';
 import { expectFields } from './referee';
 
 /** After every round: each wallet that can be read, and the allowance. */

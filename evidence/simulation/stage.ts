@@ -28,7 +28,6 @@ export async function setStage(driver: Driver, own: Own) {
         host: '127.0.0.1',
         port: 0,
         officePort: 0,
-        joinUrl: 'https://wallet.example',
         supportPhone: '1500-0000',
         movableClock: false,
       },

@@ -55,7 +55,7 @@ describe.each([...dumps])('the data of %s', (name) => {
     const left = await Promise.all(
       tables.jobs.map(({ id }) => world.services.find('jobs', { id }))
     );
-    expect(left.filter((job) => job && job.kind !== 'run-allowance')).toEqual([]);
+    expect(left.filter((job) => job && job.kind !== 'run_allowance')).toEqual([]);
     expect(await world.sandbox.credits()).toMatchObject([{ points: 6 }]);
   });
 

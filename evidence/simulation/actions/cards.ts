@@ -6,10 +6,11 @@ import { expectFields } from '../referee';
 
 export const REPEAT_GUARD_MS = 2 * MINUTE_MS;
 const MAX_OPEN_REQUESTS = 3;
+const TRANSFER = { min: 100, max: 1_000_000 };
 
 export function pickTransferAmount(circle: Circle, payer: Person, payee: Person): number {
   const edges = [payer.balance, payer.leftToday(circle.nowMs), payee.room];
-  return circle.pickAmount(100, 1_000_000, edges);
+  return circle.pickAmount(TRANSFER.min, TRANSFER.max, edges);
 }
 
 /** Gives the model's card the id of the wallet's, once the two agree. */
@@ -27,10 +28,8 @@ export function keepCard(
 const cardsBetween = ({ cards }: Circle, kind: Card['kind'], from: Person, to: Person) =>
   cards.filter((card) => card.from === from && card.to === to && card.kind === kind && card.id);
 
-export const sendMoney: Action = async (circle) => {
+async function send(circle: Circle, from: Person, to: Person, amount: number): Promise<void> {
   const { nowMs } = circle;
-  const [from, to] = circle.pickParty(1);
-  const amount = pickTransferAmount(circle, from, to);
   const confirmRepeat = circle.oneIn(2);
   const isRepeat = cardsBetween(circle, 'money', from, to).some(
     (card) => card.amount === amount && nowMs < card.atMs + REPEAT_GUARD_MS
@@ -43,6 +42,21 @@ export const sendMoney: Action = async (circle) => {
   };
   const reply = await circle.act('sendMoney', from, { body }, bars);
   if (reply) keepCard(circle, new Card('money', from, to, amount, nowMs), reply);
+}
+
+export const sendMoney: Action = (circle) => {
+  const [from, to] = circle.pickParty(1);
+  return send(circle, from, to, pickTransferAmount(circle, from, to));
+};
+
+/** Two members pass all that they may to and fro, as chance alone seldom fills a day to the won. */
+export const sendToAndFro: Action = async (circle) => {
+  let [from, to] = circle.pickParty(1, circle.members);
+  for (let sends = circle.dice.between(3, 5); sends > 0; sends--) {
+    const most = Math.min(from.balance, from.leftToday(circle.nowMs), TRANSFER.max);
+    await send(circle, from, to, Math.max(most, TRANSFER.min));
+    [from, to] = [to, from];
+  }
 };
 
 export const requestMoney: Action = async (circle) => {

@@ -16,6 +16,7 @@ const repeatRequest: Action = async ({ referee, dice }) => {
 /** What hashes a password is rare, as it costs as much as a hundred transfers. */
 const WEIGHTED: [Action, number][] = [
   [cards.sendMoney, 240],
+  [cards.sendToAndFro, 10],
   [cards.requestMoney, 60],
   [cards.acceptCard, 130],
   [cards.cancelCard, 25],

@@ -5,7 +5,6 @@ import { Allowance, type Timing } from '../model/allowance';
 import { dateOf, dayOf } from '../model/calendar';
 import { Card } from '../model/card';
 import type { Person } from '../model/person';
-import { expectFields } from '../referee';
 import { keepCard, pickTransferAmount } from './cards';
 
 const MOST_OTHERS = 3;
