@@ -53,7 +53,7 @@ export function openPostgres(
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 
   async function connect(): Promise<Connection> {
-    const client = await pool.connect().catch(rethrow);
+    const client = await pool.connect().catch(throwUnavailable);
     return {
       query<Row>(text: string, values: readonly unknown[] = []) {
         sendWithOthersOfThisTask(client.connection.stream);
@@ -142,9 +142,12 @@ function statementName(sql: string): string | undefined {
 
 function rethrow(error: unknown): never {
   const isOurFault = error instanceof pg.DatabaseError && !OUTAGE_CODES.test(error.code ?? '');
-  throw isOurFault
-    ? error
-    : new DatabaseUnavailable('The database is unavailable', { cause: error });
+  if (isOurFault) throw error;
+  throwUnavailable(error);
+}
+
+function throwUnavailable(cause: unknown): never {
+  throw new DatabaseUnavailable('The database is unavailable', { cause });
 }
 
 function ignore(): void {}
