@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import type { ServerResponse } from 'node:http';
 
 import { routes, type LiveEvent } from '@wallet/contract';
@@ -7,6 +8,8 @@ import { refuse } from '../refusal';
 import type { Api, Credentials } from './api';
 
 const HEARTBEAT_MS = 20_000;
+/** Streams take turns, since a heartbeat for all at once would hold up everyone's events. */
+const HEARTBEAT_SHIFTS = 100;
 export const MAX_STREAMS_PER_MEMBER = 8;
 export const MAX_STREAMS_PER_NODE = 20_000;
 /** A reader this far behind is dropped. It refetches when it reconnects. */
@@ -15,6 +18,7 @@ const MAX_UNREAD_BYTES = 64 * 1024;
 interface Stream {
   response: ServerResponse;
   credentials: Credentials;
+  shift: number;
 }
 
 function send({ response }: Stream, event: LiveEvent): void {
@@ -37,7 +41,7 @@ export function serveEventStreams(api: Api, { live, clock }: Platform): void {
 
     const response = reply.hijack().raw;
     if (response.destroyed) return;
-    const stream = { response, credentials };
+    const stream = { response, credentials, shift: randomInt(HEARTBEAT_SHIFTS) };
     const unsubscribe = live.subscribe(memberId, (event) => {
       send(stream, event);
       if (event.topic === 'me') closeIfSessionEnded(stream);
@@ -55,10 +59,15 @@ export function serveEventStreams(api: Api, { live, clock }: Platform): void {
     tellTime(stream);
   });
 
+  let beats = 0;
   const heartbeat = setInterval(() => {
-    streams.forEach(tellTime);
-    streams.forEach(closeIfSessionEnded);
-  }, HEARTBEAT_MS).unref();
+    beats++;
+    for (const stream of streams) {
+      if (stream.shift !== beats % HEARTBEAT_SHIFTS) continue;
+      tellTime(stream);
+      closeIfSessionEnded(stream);
+    }
+  }, HEARTBEAT_MS / HEARTBEAT_SHIFTS).unref();
   clock.onJump?.(() => streams.forEach(tellTime));
   live.onGap(closeAll);
   api.http.addHook('preClose', (done) => {
