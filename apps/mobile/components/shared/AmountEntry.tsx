@@ -61,7 +61,7 @@ export function AmountEntry<Typed extends FieldValues, Checked>({
         </AppText>
       </View>
       <View className={`items-center gap-1 border-b-2 ${direction} ${underline}`}>
-        <AppText aria-hidden variant="headline" colour="muted">
+        <AppText aria-hidden variant="sum" colour="muted">
           {t('common.wonSign')}
         </AppText>
         <TextInput

@@ -9,9 +9,34 @@ const VARIANTS = {
   row: { size: 'text-base', weight: 'semibold', colour: 'ink' },
   title: { size: 'text-xl', weight: 'bold', colour: 'ink' },
   headline: { size: 'text-2xl', weight: 'bold', colour: 'ink' },
-  // Larger already than body text at 200%, and if it grew too its digits would break across lines.
+  tiny: {
+    size: 'text-xs web:text-[length:min(0.75rem,18px)] web:leading-[calc(4/3)]',
+    weight: 'regular',
+    colour: 'muted',
+  },
+  screenTitle: {
+    size: 'text-xl web:text-[length:min(1.25rem,28px)] web:leading-[1.4]',
+    weight: 'bold',
+    colour: 'ink',
+  },
+  sum: {
+    size: 'text-2xl web:text-[length:min(1.5rem,30px)] web:leading-[calc(4/3)]',
+    weight: 'bold',
+    colour: 'brand',
+  },
   amount: { size: 'text-[36px] leading-[44px]', weight: 'bold', colour: 'brand' },
 } as const;
+
+/**
+ * Where large text stops growing: digits would break across lines, and the bars that never scroll
+ * away would fill the screen. A browser ignores this, so the sizes above repeat it.
+ */
+const MAX_SCALES: Partial<Record<keyof typeof VARIANTS, number>> = {
+  tiny: 1.5,
+  screenTitle: 1.4,
+  sum: 1.25,
+  amount: 1,
+};
 
 const WEIGHTS = { regular: 'font-normal', semibold: 'font-semibold', bold: 'font-bold' };
 
@@ -39,7 +64,7 @@ export function AppText({
   return (
     <Text
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      allowFontScaling={variant !== 'amount'}
+      maxFontSizeMultiplier={MAX_SCALES[variant]}
       lineBreakStrategyIOS="hangul-word"
       {...text}
       className={`max-w-full font-sans ${VARIANTS[variant].size} ${WEIGHTS[weight]} ${className}`}

@@ -17,7 +17,7 @@ export function Chip({ label, tone = 'neutral', icon, className = '' }: ChipProp
   const { ink, wash } = TONES[tone];
   return (
     <View
-      className={`max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-1 ${wash} ${className}`}>
+      className={`max-w-full flex-row items-center gap-1 rounded-card px-2.5 py-1 ${wash} ${className}`}>
       {icon && <Icon name={icon} size={12} colour={ink} />}
       <AppText variant="caption" weight="semibold" colour={ink} className="shrink">
         {label}

@@ -16,7 +16,7 @@ export function CountBadge({ count, className = '' }: CountBadgeProps) {
     <View
       aria-hidden
       className={`min-w-5 items-center rounded-full bg-action px-1.5 py-0.5 ${className}`}>
-      <AppText variant="caption" weight="bold" colour="ink" numberOfLines={1}>
+      <AppText variant="tiny" weight="bold" colour="ink" numberOfLines={1}>
         {count > LARGEST_SHOWN ? `${LARGEST_SHOWN}+` : count}
       </AppText>
     </View>

@@ -52,7 +52,7 @@ export function Row({
       {leading}
       {/* Short of room, the trailing part drops below the title instead of squeezing it. */}
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
-        <View className="shrink grow basis-[6.5rem] gap-0.5">
+        <View className="shrink grow basis-[6.5rem] gap-0.5 narrow:basis-[5rem]">
           <AppText variant="row">{title}</AppText>
           {caption ? <AppText variant="caption">{caption}</AppText> : null}
         </View>

@@ -16,7 +16,8 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderProps) {
   const { t } = useTranslation();
   return (
-    <View className={`min-h-16 flex-row items-center gap-3 py-2 pr-4 ${onBack ? 'pl-4' : 'pl-6'}`}>
+    <View
+      className={`min-h-16 flex-row flex-wrap content-center items-center gap-x-3 py-2 pr-4 ${onBack ? 'pl-4' : 'pl-6'}`}>
       {onBack && (
         <IconButton
           variant="raised"
@@ -25,19 +26,13 @@ export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderP
           onPress={onBack}
         />
       )}
-      <View className="flex-1">
-        {/* It never scrolls away, so large text grows it only to the size of body text at 200%. */}
-        <AppText
-          variant="title"
-          heading={1}
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
-          className="web:text-[length:min(1.25rem,28px)] web:leading-[1.4]">
+      <View className="shrink grow basis-[4.25rem]">
+        <AppText variant="screenTitle" heading={1} numberOfLines={2}>
           {title}
         </AppText>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
       </View>
-      {actions && <View className="max-w-[50%] flex-row items-center gap-1">{actions}</View>}
+      {actions && <View className="ml-auto max-w-full flex-row items-center gap-1">{actions}</View>}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCaptureGuard } from '@/hooks/shared/use-capture-guard';
+import { useSecondTapGuard } from '@/hooks/shared/use-second-tap-guard';
 import { KeyboardAvoidingView } from '@/lib/keyboard';
 import { COLUMN, palette } from '@/theme/tones';
 
@@ -45,6 +46,7 @@ export function SheetFrame({
   const insets = useSafeAreaInsets();
   const index = useSharedValue(-1);
   const scrim = useAnimatedStyle(() => ({ opacity: (index.get() + 1) * SCRIM_OPACITY }));
+  const guard = useSecondTapGuard('open');
   const close = () => {
     if (!pinned) sheet.current?.close();
   };
@@ -66,6 +68,7 @@ export function SheetFrame({
           <View className={COLUMN}>
             <View
               className="flex-1"
+              style={guard}
               onStartShouldSetResponder={() => true}
               onResponderRelease={close}
             />

@@ -2,7 +2,7 @@ import type { chat as korean } from '../ko/chat';
 
 export const chat: typeof korean = {
   list: {
-    search: 'Search by name or number',
+    search: 'Search chats',
     clearSearch: 'Clear search',
     newChat: 'New chat',
     start: 'Start a chat',

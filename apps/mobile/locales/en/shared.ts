@@ -89,7 +89,7 @@ export const shared: typeof korean = {
     overloaded: 'We’re very busy right now. Please try again shortly.',
     unavailable: 'The service isn’t available right now. Please try again shortly.',
     wrong_pin: 'That PIN isn’t right. Tries left: {{triesLeft}}.',
-    pin_spent: 'After five wrong tries, this PIN no longer works. Reset it to go on.',
+    pin_spent: 'After five wrong tries, this PIN no longer works. Reset it to continue.',
     locked: 'This wallet is locked. Unlock it first.',
     paused: 'For your safety, sending and paying are paused until {{until, dayTime}}.',
     insufficient_balance: 'Your balance is {{shortBy, won}} short.',

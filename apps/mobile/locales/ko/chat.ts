@@ -4,7 +4,7 @@ import type { WordsFor } from '../gather';
 
 export const chat = {
   list: {
-    search: '이름이나 번호로 검색',
+    search: '이름·번호 검색',
     clearSearch: '검색어 지우기',
     newChat: '새 채팅',
     start: '채팅 시작하기',

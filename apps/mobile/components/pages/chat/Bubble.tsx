@@ -23,11 +23,11 @@ export function Speaker({ mine, roomy, mark, aside, children }: SpeakerProps) {
       {children}
       <View className={`w-[58px] ${edge}`}>
         {mark ? (
-          <AppText variant="caption" weight="semibold" colour="brand">
+          <AppText variant="tiny" weight="semibold" colour="brand">
             {mark}
           </AppText>
         ) : null}
-        {aside ? <AppText variant="caption">{aside}</AppText> : null}
+        {aside ? <AppText variant="tiny">{aside}</AppText> : null}
       </View>
     </View>
   );

@@ -57,7 +57,7 @@ function Choices({ conversation: { person, timeline }, onText, onTransfer }: Com
             label={t(`transfer.${kind}.title`)}
             disabled={moneyBlocked}
             onPress={() => onTransfer(kind)}
-            className="grow"
+            className="grow narrow:px-1.5"
           />
         ))}
       </View>

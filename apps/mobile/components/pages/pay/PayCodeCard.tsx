@@ -26,7 +26,7 @@ function BalanceLine() {
         <View className="flex-row flex-wrap items-center justify-between gap-2 pl-1">
           <View accessible>
             <AppText colour="muted">{t('wallet.home.balance')}</AppText>
-            <AppText figures variant="headline" colour="brand">
+            <AppText figures variant="sum">
               {wonText(balance)}
             </AppText>
           </View>

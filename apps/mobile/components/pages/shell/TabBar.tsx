@@ -39,11 +39,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             className="flex-1 items-center gap-1 pb-2 pt-2.5">
             <Icon name={selected ? icon : `${icon}-outline`} size={24} colour={colour} />
             <AppText
-              variant="caption"
+              variant="tiny"
               weight={selected ? 'bold' : 'regular'}
               colour={colour}
-              maxFontSizeMultiplier={1.5}
-              className="text-center web:text-[length:min(0.75rem,18px)]">
+              className="text-center">
               {label}
             </AppText>
             <CountBadge count={count} className="absolute left-1/2 top-1 ml-1" />

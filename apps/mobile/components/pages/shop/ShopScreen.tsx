@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { GroupHeading } from '@/components/shared/GroupHeading';
-import { Icon, IconCircle } from '@/components/shared/Icon';
+import { IconCircle } from '@/components/shared/Icon';
 import { PagedList } from '@/components/shared/PagedList';
 import { PressableCard } from '@/components/shared/PressableCard';
 import { Screen } from '@/components/shared/Screen';
@@ -31,7 +31,6 @@ function ProductCard(product: CouponProduct) {
           <SavingChip {...product} />
         </View>
       </View>
-      <Icon name="chevron-forward" size={18} colour="muted" />
     </PressableCard>
   );
 }

@@ -28,7 +28,7 @@ export function SplitProgress({ split, large }: SplitProgressProps) {
         </AppText>
         <Chip tone={STATUS_TONES[status]} label={t(`split.tracker.statuses.${status}`)} />
       </View>
-      <AppText figures variant={large ? 'amount' : 'headline'} className="mb-1">
+      <AppText figures variant={large ? 'amount' : 'sum'} className="mb-1">
         {wonText(total)}
       </AppText>
       <ProgressBar label={headcount} value={paidShares.length} max={shares.length} />

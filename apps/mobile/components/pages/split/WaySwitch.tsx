@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import SwitchSelector from 'react-native-switch-selector';
 
 import { SPLIT_WAYS, type SplitWay } from '@/hooks/split/use-split-form';
@@ -24,22 +25,25 @@ export function WaySwitch({ way, onChange }: WaySwitchProps) {
     };
   });
   return (
-    <SwitchSelector
-      options={options}
-      initial={SPLIT_WAYS.indexOf(way)}
-      onPress={onChange}
-      touchableProps={{ role: 'button' }}
-      height={42}
-      buttonMargin={3}
-      borderRadius={12}
-      backgroundColor={palette.inactive}
-      buttonColor={palette.surface}
-      textColor={palette.muted}
-      selectedColor={palette.brand}
-      textStyle={LABEL}
-      selectedTextStyle={LABEL}
-      textContainerStyle={TARGET}
-      selectedTextContainerStyle={TARGET}
-    />
+    // The library sets its text in pixels, which a browser's text size would not enlarge.
+    <View className="web:[&_*]:!text-sm">
+      <SwitchSelector
+        options={options}
+        initial={SPLIT_WAYS.indexOf(way)}
+        onPress={onChange}
+        touchableProps={{ role: 'button' }}
+        height={42}
+        buttonMargin={3}
+        borderRadius={12}
+        backgroundColor={palette.inactive}
+        buttonColor={palette.surface}
+        textColor={palette.muted}
+        selectedColor={palette.brand}
+        textStyle={LABEL}
+        selectedTextStyle={LABEL}
+        textContainerStyle={TARGET}
+        selectedTextContainerStyle={TARGET}
+      />
+    </View>
   );
 }

@@ -66,11 +66,11 @@ export function CardFace({ card }: CardFaceProps) {
 
   return (
     <View className="gap-2.5">
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap-reverse items-center gap-x-1 gap-y-2">
+        <View className="shrink grow">
           <AppText colour="muted">{cardTitle(card)}</AppText>
           <AppText
-            variant="headline"
+            variant="sum"
             colour={isVoid ? 'muted' : 'brand'}
             className={isVoid ? 'line-through' : ''}>
             {wonText(card.amount ?? 0)}

@@ -21,9 +21,7 @@ export function TransferSummary({ counterpart, amount, note }: TransferSummaryPr
       <PersonRow counterpart={counterpart} />
       <View className="mx-4 overflow-hidden border-t border-inactive py-3 short:py-2">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-          <AppText variant="headline" colour="brand">
-            {figure}
-          </AppText>
+          <AppText variant="sum">{figure}</AppText>
           {currentLanguage() === 'ko' && spoken !== figure && (
             <AppText colour="muted">{spoken}</AppText>
           )}
