@@ -9,7 +9,7 @@ import {
 import { balanceOf, freshPhone, join, topUp } from '@wallet/testkit';
 
 import { expect, test, type App } from './support';
-import { inspect, PHONES } from './support/phones';
+import { PHONES } from './support/phones';
 
 async function findRecipient(app: App, { phone }) {
   await app.field(app.t('chat.people.number')).fill(phone);
@@ -35,13 +35,13 @@ for (const { language, viewport } of PHONES) {
     await (await findRecipient(app, child)).click();
     await app.field(t('common.amount')).fill('30000');
     await page.getByRole('radio', { name: /Friday|금요일/ }).click();
-    await inspect(app, 'allowance-weekly');
+    await app.inspect('allowance-weekly');
     await app.button(t('allowance.submit', { amount: 30_000 })).click();
     await expect(app.sheet()).toContainText('홍*늘');
     await app.screenshot('allowance-confirm');
     await app.enterPin(parent.pin);
     await expect(app.row(app.won(30_000)).filter({ hasText: /Friday|금요일/ })).toBeVisible();
-    await inspect(app, 'allowances');
+    await app.inspect('allowances');
     expect(await stored()).toMatchObject([
       { toId: child.id, amount: 30_000, schedule: 'weekly', dayValue: 5 },
     ]);
@@ -51,7 +51,7 @@ for (const { language, viewport } of PHONES) {
     await app.field(t('common.amount')).fill('50000');
     await page.getByRole('tab', { name: t('allowance.schedules.monthly') }).click();
     await page.getByRole('radio', { name: monthEnd }).click();
-    await inspect(app, 'allowance-monthly');
+    await app.inspect('allowance-monthly');
     await app.button(t('allowance.submit', { amount: 50_000 })).click();
     await app.enterPin(parent.pin);
     await app.row(monthEnd).click();
@@ -85,7 +85,7 @@ test('a one-off that finds the balance short shows its retry, which pays the nex
   await expect(app.alert()).toHaveText(app.t('reasons.date_passed'));
   await expect(app.button('Schedule ₩20,000')).toBeDisabled();
   await app.field('Day to send').fill(tomorrow);
-  await inspect(app, 'allowance-once');
+  await app.inspect('allowance-once');
   await app.button('Schedule ₩20,000').click();
   await app.enterPin(parent.pin);
   await expect(app.row('Next on')).toBeVisible();
@@ -94,7 +94,7 @@ test('a one-off that finds the balance short shows its retry, which pays the nex
     Math.ceil((allowanceRunsAt(tomorrow).getTime() - now.getTime()) / SECOND_MS)
   );
   await expect(app.row('Not sent · Retry on')).toBeVisible();
-  await inspect(app, 'allowance-retry');
+  await app.inspect('allowance-retry');
   await topUp(world, parent, 20_000);
   await world.sandbox.advance(DAY_MS / SECOND_MS);
   await expect(app.text('No allowances scheduled')).toBeVisible();

@@ -86,8 +86,7 @@ for (const [language, viewport] of [
     const { t } = app;
     async function inspect(name, landmark) {
       await expect(landmark).toBeVisible();
-      await app.screenshot(name);
-      await app.expectAccessible();
+      await app.inspect(name);
     }
     await inspect('chats-empty', app.text(t('chat.list.empty')));
 
@@ -144,3 +143,19 @@ for (const language of LANGUAGES) {
     await app.screenshot('send-first');
   });
 }
+
+test('with text at 200%, the largest amount stays on one line of its card', async ({
+  api,
+  openThread,
+}) => {
+  const { mina, jun } = await api.friends();
+  const app = await openThread(mina, await api.ask(jun, mina, 1_000_000), { viewport: SCROLL });
+  await app.page.addStyleTag({ content: 'html { font-size: 200% }' });
+
+  const lines = await app
+    .text('₩1,000,000')
+    .evaluate((text) => text.clientHeight / parseFloat(getComputedStyle(text).lineHeight));
+
+  expect(lines).toBeCloseTo(1, 1);
+  expect(await overflowIn(app.card(1_000_000))).toEqual([]);
+});

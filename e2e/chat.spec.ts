@@ -112,9 +112,9 @@ test('the list marks what waits, follows new messages and can be searched', asyn
   await api.act(sora, 'cancel', request);
   await expect(app.row('이소라, 1 unread, They requested ₩4,000 · Cancelled')).toBeVisible();
 
-  await app.field('Search by name or number').fill('ㅂㅁ');
+  await app.field('Search chats').fill('ㅂㅁ');
   await expect(rows).toHaveText([/박미나/]);
-  await app.field('Search by name or number').fill('nobody');
+  await app.field('Search chats').fill('nobody');
   await expect(app.text('No chats found')).toBeVisible();
   await app.button('Clear search').click();
   await expect(rows).toHaveText([/이소라/, /박미나/]);
@@ -150,8 +150,7 @@ test('a report reaches support with its reason', async ({ api, world, openThread
   await app.button('Block or report').click();
   await app.button('Report').click();
   await app.page.getByRole('radio', { name: 'A scam or impersonation' }).click();
-  await app.expectAccessible();
-  await app.screenshot('thread-report');
+  await app.inspect('thread-report');
   await app.button('Report').click();
 
   await expect(app.text('Report sent to support')).toBeVisible();

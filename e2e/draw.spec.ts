@@ -2,7 +2,7 @@ import { join } from '@wallet/testkit';
 
 import { expect, test } from './support';
 import { chooseParty } from './support/party';
-import { inspect, PHONES } from './support/phones';
+import { PHONES } from './support/phones';
 
 const MOTION = { ko: 'no-preference', en: 'reduce' } as const;
 
@@ -22,7 +22,7 @@ for (const { language, viewport } of PHONES) {
     await expect(app.alert()).toHaveText(t('reasons.amount_above_max', { max: 1_000_000 }));
 
     await app.field(t('draw.amount')).fill('18000');
-    await inspect(app, 'draw');
+    await app.inspect('draw');
     await app.button(t('draw.submit')).click();
     const reply = page.waitForResponse('**/draws');
     await app.enterPin(owner.pin);
@@ -37,7 +37,7 @@ for (const { language, viewport } of PHONES) {
       return document.elementFromPoint(x + width / 2, y + height / 2).textContent;
     });
     expect(inWindow).toBe(name ?? t('split.party.me'));
-    await inspect(app, 'draw-result');
+    await app.inspect('draw-result');
 
     for (const friend of friends) {
       const [{ id }] = (await world.call('listThreads', { as: friend })).items;

@@ -1,14 +1,13 @@
-import { DAY_MS, LANGUAGES, LIST_PAGE_ITEMS, SECOND_MS } from '@wallet/contract';
+import { DAY_MS, LIST_PAGE_ITEMS, SECOND_MS } from '@wallet/contract';
 import { join, logIn, payAtTill, topUp, type TestMember } from '@wallet/testkit';
 
 import { expect, test, type Product } from './support';
-
-const SCREENS = { ko: { width: 430, height: 932 }, en: { width: 320, height: 640 } };
+import { PHONES } from './support/phones';
 
 const send = (world: Product, from: TestMember, { phone }: TestMember, amount: number) =>
   world.call('sendMoney', { as: from, body: { to: { phone }, amount, pin: from.pin } });
 
-for (const language of LANGUAGES) {
+for (const { language, viewport } of PHONES) {
   test(`History is filtered by type, and a line leads to its card (${language})`, async ({
     world,
     openApp,
@@ -22,28 +21,25 @@ for (const language of LANGUAGES) {
     await send(world, friend, member, 7_000);
     await send(world, friend, member, 35_000);
 
-    const app = await openApp({ as: member, viewport: SCREENS[language] });
+    const app = await openApp({ as: member, viewport });
     const { t } = app;
     await expect(app.row(' · ')).toHaveCount(5);
     await app.screenshot('home');
 
     await app.button(t('wallet.notices.titleUnread')).click();
     await expect(app.row(t('wallet.notices.topup_done.title'))).toHaveCount(2);
-    await app.expectAccessible();
-    await app.screenshot('notices');
+    await app.inspect('notices');
     await app.button(t('common.back')).click();
 
     await app.button(t('wallet.home.allHistory')).click();
     await expect(app.row(' · ')).toHaveCount(6);
-    await app.expectAccessible();
-    await app.screenshot('history');
+    await app.inspect('history');
     await app.page.getByRole('tab', { name: t('wallet.history.types.transfer_out') }).click();
     await expect(app.row(' · ')).toHaveCount(1);
 
     await app.row(app.won(120_000)).click();
     await expect(app.heading(t('wallet.receipt.headline.transfer_out'))).toBeVisible();
-    await app.expectAccessible();
-    await app.screenshot('receipt');
+    await app.inspect('receipt');
     await app.button(t('wallet.receipt.openCard')).click();
     await expect(app.page).toHaveURL(new RegExp(`/chat/${card.threadId}`));
   });

@@ -25,8 +25,7 @@ for (const language of LANGUAGES) {
       app.t('wallet.home.waitingFrom', { name: sender.name, amount: 15_000 })
     );
     await expect(waiting).toBeVisible();
-    await app.expectAccessible();
-    await app.screenshot('home-empty');
+    await app.inspect('home-empty');
 
     await waiting.click();
     await expect(app.page).toHaveURL(/\/chat\/[\da-f-]{36}$/);
@@ -57,8 +56,7 @@ test('five wrong PINs lock the wallet, hide the balance and disable Send', async
   await expect(app.button('Unlock')).toBeEnabled();
   await expect(app.button('Call support')).toBeEnabled();
   expect(await world.call('readMe', { as: member })).toMatchObject({ status: 'locked' });
-  await app.expectAccessible();
-  await app.screenshot('home-locked');
+  await app.inspect('home-locked');
 
   await app.button('History').click();
   await expect(app.row('+₩10,000')).toBeVisible();

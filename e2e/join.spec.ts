@@ -1,7 +1,7 @@
 import { CODE_LIFE_MS, formatPhone, LANGUAGES, SECOND_MS, TICKET_LIFE_MS } from '@wallet/contract';
 
 import { expect, test } from './support';
-import { CHOSEN, proofSteps, review } from './support/proof';
+import { CHOSEN, proofSteps } from './support/proof';
 
 const otherThan = (code: string) => (code === '000000' ? '000001' : '000000');
 
@@ -17,11 +17,11 @@ for (const language of LANGUAGES) {
       async function reviewStep(place: number) {
         const name = t('membership.progress', { place, total: 5 });
         await expect(app.page.getByRole('progressbar', { name })).toBeVisible();
-        await review(app, `join-${place}`);
+        await app.inspect(`join-${place}`);
       }
 
       await expect(app.button(t('membership.login.title'))).toBeVisible();
-      await review(app, 'welcome');
+      await app.inspect('welcome');
       await app.button(t('membership.welcome.join')).click();
 
       await steps.fillPerson({ ...line, birthDate: '900105' });
@@ -29,7 +29,7 @@ for (const language of LANGUAGES) {
       await reviewStep(1);
       await steps.next();
       await expect(app.sheet()).toContainText(t('membership.consent.terms.why.text'));
-      await review(app, 'join-consent');
+      await app.inspect('join-consent');
       expect(await world.sandbox.texts(line.phone)).toEqual([]);
       await app.button(t('membership.consent.agree')).click();
 
@@ -75,7 +75,7 @@ for (const language of LANGUAGES) {
 
       await expect(app.alert()).toContainText(app.t('membership.restarted.wrongCodes'));
       await expect(steps.nameField).toHaveValue(line.name);
-      await review(app, 'join-restarted');
+      await app.inspect('join-restarted');
       await steps.next();
       await steps.code(line);
       await expect(app.heading(app.t('membership.newPassword.first'))).toBeVisible();
@@ -102,7 +102,7 @@ test('the number can be corrected, an old code replaced and a whole text pasted'
   await steps.codeField.fill(stale);
   await expect(app.alert()).toHaveText(app.t('refusals.code_expired'));
   await expect(app.page.getByRole('timer')).toHaveText('0:00');
-  await review(app, 'join-code-expired');
+  await app.inspect('join-code-expired');
 
   await app.button('Send a new code').click();
   await expect(app.alert()).toBeHidden();

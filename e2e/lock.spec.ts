@@ -3,7 +3,7 @@ import { actByLine, join, topUp } from '@wallet/testkit';
 
 import { expect, test } from './support';
 import { actAsOperator } from './support/office';
-import { proofSteps, review } from './support/proof';
+import { proofSteps } from './support/proof';
 
 for (const language of LANGUAGES) {
   test(`a lost phone is locked from another, and unlocked on a new SIM (${language})`, async ({
@@ -20,10 +20,10 @@ for (const language of LANGUAGES) {
 
     await app.button(t('membership.welcome.lostPhone')).click();
     await steps.fillLogin(member);
-    await review(app, 'lost-phone');
+    await app.inspect('lost-phone');
     await app.button(t('membership.lostPhone.lock')).click();
     await expect(lost.text(t('refusals.unauthorized_lock'))).toBeVisible();
-    await review(lost, 'welcome-after-lock');
+    await lost.inspect('welcome-after-lock');
     await steps.finish('lock');
 
     await world.sandbox.changeSim(member.phone);
@@ -49,7 +49,7 @@ for (const language of LANGUAGES) {
     await app.field(t('membership.password.label')).fill('forgotten1');
     await app.button(t('membership.lostPhone.lock')).click();
     await expect(app.alert()).toHaveText(t('membership.password.wrong'));
-    await review(app, 'lock');
+    await app.inspect('lock');
     await app.field(t('membership.password.label')).fill(member.password);
     await app.button(t('membership.lostPhone.lock')).click();
     await expect(app.text(t('locked.title'))).toBeVisible();
@@ -57,7 +57,7 @@ for (const language of LANGUAGES) {
     await app.button(t('common.back')).click();
     await expect(app.button(t('more.logOut.label'))).toBeVisible();
     await expect(app.row(t('more.entries.pin.title'))).toBeHidden();
-    await review(app, 'more-locked');
+    await app.inspect('more-locked');
 
     await actAsOperator(browser, world, member, "Lift the owner's lock");
     await expect(app.row(t('more.entries.pin.title'))).toBeVisible();

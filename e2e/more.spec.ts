@@ -3,17 +3,10 @@ import { LANGUAGES } from '@wallet/contract';
 import { join, logIn, topUp } from '@wallet/testkit';
 
 import { expect, test } from './support';
-import { CHOSEN, proofSteps, review } from './support/proof';
+import { keptBy } from './support/privacy';
+import { CHOSEN, proofSteps } from './support/proof';
 
-/** All that the browser keeps for the app, anywhere. */
-const storedBy = (page: Page) =>
-  page.evaluate(async () => [
-    ...Object.values(sessionStorage),
-    ...Object.values(localStorage),
-    ...(await indexedDB.databases()),
-    ...(await caches.keys()),
-    ...document.cookie,
-  ]);
+const storedBy = async (page: Page) => Object.values(await keptBy(page)).flat();
 
 for (const language of LANGUAGES) {
   test(`the profile is masked, and the e-mail changes with the password (${language})`, async ({
@@ -26,11 +19,11 @@ for (const language of LANGUAGES) {
     const steps = proofSteps(app, world);
 
     await expect(app.row(t('common.callSupport'))).toBeEnabled();
-    await review(app, 'more');
+    await app.inspect('more');
     await app.row('김*수').click();
     await expect(app.text('mi***@example.com')).toBeVisible();
     await expect(app.text(`010-****-${member.phone.slice(-4)}`)).toBeVisible();
-    await review(app, 'my-details');
+    await app.inspect('my-details');
 
     await app.row(t('membership.acts.change_email.title')).click();
     await steps.password(member.password);
@@ -53,7 +46,7 @@ for (const language of LANGUAGES) {
 
     await app.button(t('membership.acts.close.title')).click();
     await expect(proceed).toBeVisible();
-    await review(app, 'closing');
+    await app.inspect('closing');
     await proceed.click();
     await steps.expectStop('cannotClose');
     await expect(app.text(t('membership.closeBlockers.balance.title'))).toBeVisible();
@@ -83,7 +76,7 @@ for (const language of LANGUAGES) {
 
     await app.row('Language').click();
     await expect(app.sheet()).toContainText(app.t('more.languageUse'));
-    await review(app, 'more-language');
+    await app.inspect('more-language');
     await app.sheet().getByRole('radio', { checked: false }).click();
 
     await expect(app.heading(app.t('tabs.more', { lng }))).toBeVisible();
@@ -101,14 +94,14 @@ for (const language of LANGUAGES) {
       const steps = proofSteps(app, world);
       await steps.logIn(member);
       await steps.expectBalance(73_000);
-      const [token, ...rest] = await storedBy(page);
+      const [[, token], ...rest] = await storedBy(page);
       expect(rest).toEqual([]);
       expect(await world.call('readMe', { as: token })).toMatchObject({ id: member.id });
 
       await app.tab('more').click();
       await app.button(t('more.logOut.label')).click();
       await expect(app.sheet()).toContainText(t('more.logOut.question'));
-      await review(app, 'more-log-out');
+      await app.inspect('more-log-out');
       await page.context().setOffline(true);
       await app.button(t('more.logOut.label')).click();
 

@@ -28,8 +28,7 @@ const follow = ({ page }: App, name: string) =>
 async function inspect(office: App, heading: string) {
   await expect(office.heading(heading)).toBeVisible();
   await office.page.waitForLoadState();
-  await office.expectAccessible();
-  await office.screenshot(`office-${heading.toLowerCase().replace(/\W+/g, '-')}`);
+  await office.inspect(`office-${heading.toLowerCase().replace(/\W+/g, '-')}`);
 }
 
 /** Opens an act's form, fills it in and sends it. */

@@ -3,7 +3,7 @@ import { formatPhone, LANGUAGES, maskName, seoulDate } from '@wallet/contract';
 import { balanceOf, join, topUp, type TestLine, type TestMember } from '@wallet/testkit';
 
 import { expect, test, type App, type Product } from './support';
-import { CHOSEN, proofSteps, review } from './support/proof';
+import { CHOSEN, proofSteps } from './support/proof';
 
 const [RECEIVED, SENT_ON] = [30_000, 12_000];
 
@@ -90,10 +90,10 @@ for (const language of LANGUAGES) {
     await expect(app.heading(t('membership.person.prompts.guardian.heading'))).toBeVisible();
     await steps.person({ ...parent, phone: child.phone });
     await expect(app.alert()).toHaveText(t('reasons.guardian_same_line'));
-    await review(app, 'join-guardian');
+    await app.inspect('join-guardian');
     await steps.person(parent);
     await expect(app.heading(t('membership.code.guardian.heading'))).toBeVisible();
-    await review(app, 'join-guardian-code');
+    await app.inspect('join-guardian-code');
     await steps.code(parent);
     await steps.finishJoining();
     await claimAndSendOn(app, world, friend);

@@ -2,7 +2,7 @@ import { DAY_MS, formatPhone, HOUR_MS, LANGUAGES, maskName, SECOND_MS } from '@w
 import { join, topUp } from '@wallet/testkit';
 
 import { expect, test } from './support';
-import { proofSteps, review } from './support/proof';
+import { proofSteps } from './support/proof';
 
 for (const language of LANGUAGES) {
   test.describe(`the own-name check (${language})`, () => {
@@ -57,7 +57,7 @@ for (const language of LANGUAGES) {
       await world.sandbox.setModes({ carrier: 'up', texts: 'undeliverable' });
       await app.button(t('membership.remedies.retry')).click();
       await expect(app.alert()).toContainText(t('membership.code.undelivered.title'));
-      await review(app, 'join-undelivered');
+      await app.inspect('join-undelivered');
     });
 
     test('a member is told so after the code, and logs in', async ({ world, openApp }) => {

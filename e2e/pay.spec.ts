@@ -5,7 +5,7 @@ import { balanceOf, CARD_NUMBER, saleOf } from '@wallet/testkit';
 import { findProgram } from '@wallet/testkit/programs';
 
 import { expect, test } from './support';
-import { inspect, PHONES } from './support/phones';
+import { PHONES } from './support/phones';
 import { expectFact, joinWithBalance, showPayCode, tillOf } from './support/shopping';
 
 const zbarimg = findProgram('zbarimg');
@@ -68,7 +68,7 @@ test(
     await world.sandbox.advance(PAY_CODE_LIFE_MS / SECOND_MS);
     await expect(app.text('This code has expired')).toBeVisible();
     await expect(app.page.getByRole('img', { name: 'Pay barcode' })).toBeHidden();
-    await inspect(app, 'pay-expired');
+    await app.inspect('pay-expired');
     const sale = { as: await tillOf(world, 'cafe'), body: { code, ...saleOf(4000) } };
     expect(await world.refusal('chargePayToken', sale)).toMatchObject({ code: 'code_expired' });
     expect(await balanceOf(world, member)).toBe(10_000);
@@ -88,9 +88,9 @@ for (const { language, viewport } of PHONES) {
     const { t, page } = app;
     const till = await tillOf(world, 'convenience');
     await expect(app.text(till.name)).toBeVisible();
-    await inspect(app, 'pay');
+    await app.inspect('pay');
     const digits = await showPayCode(app, member);
-    await inspect(app, 'pay-code');
+    await app.inspect('pay-code');
 
     const path = test.info().outputPath('screen.png');
     await page.screenshot({ path });
@@ -104,17 +104,17 @@ for (const { language, viewport } of PHONES) {
       body: { code: read[0].split(':')[1], ...saleOf(12_000) },
     });
     await expectFact(app, t('common.balance'), app.won(41_000));
-    await inspect(app, 'pay-approved');
+    await app.inspect('pay-approved');
 
     await app.button(t('pay.points.link')).click();
     await app.field(t('pay.points.number')).fill('4242 4242 4242 4241');
     await app.button(t('pay.points.link')).click();
     await expect(app.alert()).toHaveText(t('reasons.number_refused'));
-    await inspect(app, 'points-refused');
+    await app.inspect('points-refused');
     await app.field(t('pay.points.number')).fill(CARD_NUMBER);
     await app.button(t('pay.points.link')).click();
     await expect(app.text(t('pay.points.linked'))).toBeVisible();
-    await inspect(app, 'points-linked');
+    await app.inspect('points-linked');
     await app.button(t('common.back')).click();
     await expect(app.heading(t('wallet.receipt.headline.payment'))).toBeVisible();
     await expect(app.text(t('pay.points.prompt'))).toBeHidden();

@@ -3,14 +3,14 @@ import { join, topUp } from '@wallet/testkit';
 
 import { expect, test, type App } from './support';
 import { actAsOperator } from './support/office';
-import { CHOSEN, proofSteps, review } from './support/proof';
+import { CHOSEN, proofSteps } from './support/proof';
 
 async function askForHelp(app: App, trouble: 'reset_pin' | 'change_number') {
   const { t } = app;
   await app.button(t('membership.login.title')).click();
   await app.button(t('membership.login.otherTrouble')).click();
   await expect(app.heading(t('membership.help.title'))).toBeVisible();
-  await review(app, 'help');
+  await app.inspect('help');
   await app.row(t(`membership.help.troubles.${trouble}.title`)).click();
 }
 
@@ -24,16 +24,16 @@ for (const language of LANGUAGES) {
 
       await steps.logIn({ ...member, password: 'forgotten1' });
       await expect(app.alert()).toHaveText(t('membership.login.wrong'));
-      await review(app, 'login');
+      await app.inspect('login');
       await app.button(t('membership.password.forgot')).click();
 
       await expect(steps.nameField).toBeVisible();
       await expect(app.field(t('membership.person.phone'))).toHaveValue(formatPhone(member.phone));
-      await review(app, 'reset-identity');
+      await app.inspect('reset-identity');
       await steps.line(member);
       await app.enterPin('905172');
       await expect(app.alert()).toHaveText(t('refusals.wrong_pin', { triesLeft: 4 }));
-      await review(app, 'reset-asks-pin');
+      await app.inspect('reset-asks-pin');
       await app.enterPin(member.pin);
       await steps.newPassword();
       await steps.finish('reset_password');
@@ -61,7 +61,7 @@ for (const language of LANGUAGES) {
       await steps.line(member);
       await app.button(t('membership.pin.forgot')).click();
       await expect(app.button(t('common.callSupport'))).toBeEnabled();
-      await review(app, 'reset-both');
+      await app.inspect('reset-both');
       await proveLineAgain(t('membership.briefings.permit.proceed'));
       await steps.expectStop('permitNeeded');
 
@@ -90,21 +90,21 @@ for (const language of LANGUAGES) {
       await askForHelp(app, 'change_number');
       await steps.line(newLine, member.phone);
       await expect(app.heading(t('membership.password.heading'))).toBeVisible();
-      await review(app, 'asks-password');
+      await app.inspect('asks-password');
       await steps.password(member.password);
       await app.button(t('membership.pin.forgot')).click();
 
       await expect(app.field(t('membership.person.formerPhone'))).toHaveValue(
         formatPhone(member.phone)
       );
-      await review(app, 'reset-on-new-line');
+      await app.inspect('reset-on-new-line');
       await steps.next();
       await steps.code(newLine);
       await steps.password(member.password);
       await steps.newPin();
       await expect(app.heading(t('membership.acts.reset_pin.done.heading'))).toBeVisible();
       await expect(app.text(/\d:\d\d/)).toBeVisible();
-      await review(app, 'reset-paused');
+      await app.inspect('reset-paused');
     });
 
     test('a new number finds no wallet, and then fetches it from the former', async ({
@@ -177,7 +177,7 @@ test('wrong passwords show a wait, and never lock', async ({ world, openApp }) =
 
   await steps.logIn(body);
   await expect(app.page.getByRole('timer')).toHaveText(/You can try again in 0:\d\d/);
-  await review(app, 'login-wait');
+  await app.inspect('login-wait');
 
   await world.sandbox.advance(30);
   await steps.fillLogin(member);

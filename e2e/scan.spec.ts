@@ -7,7 +7,7 @@ import { saleOf } from '@wallet/testkit';
 import { encode } from 'uqr';
 
 import { expect, test } from './support';
-import { inspect, PHONES } from './support/phones';
+import { PHONES } from './support/phones';
 import { expectFact, joinWithBalance, tillOf } from './support/shopping';
 
 const FILM = path.join(tmpdir(), `wallet-camera-${process.pid}.y4m`);
@@ -53,7 +53,7 @@ for (const { language, viewport } of PHONES) {
     await app.button(t('pay.scan.title')).click();
     await expectFact(app, t('wallet.receipt.party.payment'), till.name);
     await expectFact(app, t('pay.scan.toPay'), app.won(6000));
-    await inspect(app, 'scan-bill');
+    await app.inspect('scan-bill');
     await app.enterPin(member.pin);
 
     await expectFact(app, t('common.balance'), app.won(4000));
@@ -73,7 +73,7 @@ test('a link is refused and never opened, and an expired QR says so', async ({
   const app = await openApp({ as: member, path: '/pay', permissions: ['camera'] });
   await app.button('Scan a shop’s QR').click();
   await expect(app.alert()).toContainText(app.t('reasons.not_merchant_qr'));
-  await inspect(app, 'scan-refused');
+  await app.inspect('scan-refused');
   await expect(app.page).toHaveURL('/pay');
   await app.button('Cancel').click();
   await expect(app.sheet()).toBeHidden();
@@ -98,7 +98,7 @@ test('with the camera denied, the member shows their own code instead', async ({
   await app.button('Scan a shop’s QR').click();
 
   await expect(app.sheet()).toContainText(app.t('pay.scan.noCamera'));
-  await inspect(app, 'scan-denied');
+  await app.inspect('scan-denied');
   await app.enterPin(member.pin);
   await expect(app.page.getByRole('img', { name: 'Pay barcode' })).toBeVisible();
 });

@@ -54,6 +54,17 @@ test('a quick amount takes three taps and the PIN', async ({ api, world, openThr
   expect(await balanceOf(world, jun)).toBe(110_000);
 });
 
+test('Escape at the PIN goes back a step, with the amount kept', async ({ api, openThread }) => {
+  const { mina, thread } = await api.friends();
+  const app = await openThread(mina, thread);
+  await app.review('money', 5_000);
+  await expect(app.text('Enter your 6-digit PIN')).toBeVisible();
+
+  await app.page.keyboard.press('Escape');
+
+  await expect(app.field('Amount to send')).toHaveValue('5,000');
+});
+
 test(
   'money that a non-member leaves for 7 days expires and comes back',
   { tag: '@acceptance' },

@@ -2,7 +2,7 @@ import { DAY_MS, SECOND_MS } from '@wallet/contract';
 import { balanceOf } from '@wallet/testkit';
 
 import { expect, test } from './support';
-import { inspect, PHONES } from './support/phones';
+import { PHONES } from './support/phones';
 import { joinWithBalance } from './support/shopping';
 
 for (const { language, viewport } of PHONES) {
@@ -14,12 +14,12 @@ for (const { language, viewport } of PHONES) {
     const app = await openApp({ as: member, path: '/shop', viewport });
     const { t } = app;
     await expect(app.row('Film ticket')).toBeVisible();
-    await inspect(app, 'shop');
+    await app.inspect('shop');
 
     await app.row('Film ticket').click();
     await expect(app.text(t('refusals.insufficient_balance', { shortBy: 2000 }))).toBeVisible();
     await expect(app.button(t('money.topUpFirst'))).toBeVisible();
-    await inspect(app, 'shop-short');
+    await app.inspect('shop-short');
     await app.button(t('common.back')).click();
 
     await app.row('Americano').click();
@@ -30,7 +30,7 @@ for (const { language, viewport } of PHONES) {
     const [{ code }] = (await world.call('listMyCoupons', { as: member })).items;
     await expect(ticket).toContainText(code.match(/\d{4}/g).join(' '));
     expect(await balanceOf(world, member)).toBe(6000);
-    await inspect(app, 'my-coupons');
+    await app.inspect('my-coupons');
 
     await app.button(t('shop.mine.markUsed')).click();
     await app
@@ -60,5 +60,5 @@ test('an expired coupon is greyed out, and cannot be marked used', async ({ worl
   await expect(valid).toHaveCSS('background-color', 'rgb(255, 255, 255)');
   await expect(expired).toHaveCSS('background-color', 'rgb(228, 231, 232)');
   await expect(expired.getByRole('button')).toHaveCount(0);
-  await inspect(app, 'my-coupons-expired');
+  await app.inspect('my-coupons-expired');
 });

@@ -2,7 +2,7 @@ import { balanceOf, freshPhone, join } from '@wallet/testkit';
 
 import { expect, test } from './support';
 import { chooseParty } from './support/party';
-import { inspect, PHONES } from './support/phones';
+import { PHONES } from './support/phones';
 import { expectFact, joinWithBalance } from './support/shopping';
 
 test(
@@ -47,14 +47,14 @@ for (const { language, viewport } of PHONES) {
     const { t, page } = app;
     await app.field(t('split.total')).fill('45000');
     await chooseParty(app, [friend, { phone: freshPhone() }]);
-    await inspect(app, 'split-even');
+    await app.inspect('split-even');
 
     await app.button(t('split.ways.custom')).click();
     await app.field(t('split.shareOf', { name: '김*수' })).fill('20000');
     await expect(app.text(t('split.over', { amount: 5000 }))).toBeVisible();
     await app.button(t('split.submitEmpty')).click();
     await expect(app.alert()).toContainText(t('split.over', { amount: 5000 }));
-    await inspect(app, 'split-custom');
+    await app.inspect('split-custom');
     await app.field(t('split.ownShare')).fill('10000');
     await app.button(t('split.submit', { amount: 35_000 })).click();
     await expectFact(app, t('split.ownShare'), app.won(10_000));
@@ -63,11 +63,11 @@ for (const { language, viewport } of PHONES) {
 
     const shares = page.getByTestId('share');
     await expect(shares).toContainText([20_000, 15_000, 10_000].map(app.won));
-    await inspect(app, 'split-tracker');
+    await app.inspect('split-tracker');
     await page.goto('/split');
     await app.button(t('split.all.title')).click();
     await expect(app.row(app.won(45_000))).toBeVisible();
-    await inspect(app, 'splits');
+    await app.inspect('splits');
     await app.row(app.won(45_000)).click();
 
     await app.button(t('split.tracker.stop')).click();

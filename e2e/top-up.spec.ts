@@ -28,16 +28,14 @@ for (const language of LANGUAGES) {
 
       await app.button(t('wallet.home.topUp')).click();
       await app.field(t('wallet.topUp.amount')).pressSequentially('50000');
-      await app.expectAccessible();
-      await app.screenshot('top-up');
+      await app.inspect('top-up');
       await app.button(t('wallet.topUp.submit', { amount: 50_000 })).click();
 
       await app.field(t('wallet.sources.card.number')).fill('4242 4242 4242 4241');
       await app.field(t('wallet.sources.label')).fill('Everyday');
       await app.button(t('wallet.sources.link')).click();
       await expect(app.alert()).toHaveText(t('reasons.number_refused'));
-      await app.expectAccessible();
-      await app.screenshot('top-up-card');
+      await app.inspect('top-up-card');
       await app.field(t('wallet.sources.card.number')).fill(CARD_NUMBER);
       await app.button(t('wallet.sources.link')).click();
 
@@ -51,8 +49,7 @@ for (const language of LANGUAGES) {
       const { items } = await world.call('listTransactions', { as: member });
       await world.sandbox.sendCallback(items[0].id, { result: 'approved' });
       await expect(app.heading(t('wallet.receipt.headline.topup'))).toBeVisible();
-      await app.expectAccessible();
-      await app.screenshot('top-up-done');
+      await app.inspect('top-up-done');
 
       await app.button(t('common.done')).click();
       await expect(app.page.getByTestId('balance')).toHaveText(app.won(50_000));

@@ -1,12 +1,9 @@
-import { fileURLToPath } from 'node:url';
-
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { formatWon, PIN_LENGTH, type Language } from '@wallet/contract';
 
 import { createTranslator } from '../../apps/mobile/locales/index';
-
-const SCREENSHOTS = fileURLToPath(new URL('../../test-results/screens', import.meta.url));
+import { picture } from './pictures';
 
 type Name = string | RegExp;
 
@@ -16,6 +13,15 @@ export function driveApp(page: Page, language: Language) {
   const visible = { visible: true };
   // Screens behind the one in front stay mounted, and a sheet covers all of them.
   const front = page.locator('body:not(:has([aria-modal])), [aria-modal]');
+
+  async function expectAccessible() {
+    // Every rule still runs, but axe is spared describing each node that passed.
+    const axe = new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).setLegacyMode();
+    const { violations } = await axe.analyze();
+    const found = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+    expect(found).toEqual([]);
+  }
+  const screenshot = (name: string) => picture(page, `${name}.${language}`);
 
   return {
     page,
@@ -45,22 +51,12 @@ export function driveApp(page: Page, language: Language) {
       await page.keyboard.type(pin);
     },
 
-    async expectAccessible() {
-      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-      const found = violations.flatMap(({ id, nodes }) =>
-        nodes.map(({ html }) => `${id}: ${html}`)
-      );
-      expect(found).toEqual([]);
-    },
-
-    /** With SCREENSHOTS set, saves a picture to look at under test-results/screens. */
-    async screenshot(name: string) {
-      if (!process.env.SCREENSHOTS) return;
-      // A sheet slides in by script, which Playwright does not wait for unless asked to press.
-      const sheetTitle = page.getByRole('dialog').getByRole('heading').first();
-      if (await sheetTitle.isVisible()) await sheetTitle.click({ trial: true });
-      const width = page.viewportSize()?.width;
-      await page.screenshot({ path: `${SCREENSHOTS}/${name}.${language}.${width}.png` });
+    expectAccessible,
+    screenshot,
+    /** Holds the screen to axe, and pictures it. */
+    async inspect(name: string) {
+      await expectAccessible();
+      await screenshot(name);
     },
   };
 }

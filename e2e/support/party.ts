@@ -1,7 +1,6 @@
 import { formatPhone, type Phone } from '@wallet/contract';
 
 import type { App } from './app';
-import { inspect } from './phones';
 
 /** On the form of a split or a draw, adds these people by their numbers. */
 export async function chooseParty(app: App, people: { phone: Phone }[]) {
@@ -13,6 +12,6 @@ export async function chooseParty(app: App, people: { phone: Phone }[]) {
       .getByRole('checkbox', { name: formatPhone(phone) })
       .click();
   }
-  await inspect(app, 'party');
+  await app.inspect('party');
   await app.button(app.t('common.done')).click();
 }
