@@ -83,7 +83,7 @@ test('a pay code stays hidden from capture after its PIN sheet has gone', async 
 
 test("the phone's date picker gives an allowance the date that it is in Seoul", async () => {
   await open('/allowance/new');
-  fireEvent.press(screen.getByRole('tab', { name: 'Once' }));
+  fireEvent.press(screen.getByRole('tab', { name: 'One-off' }));
   await press(/^Day to send/);
   fireEvent(
     screen.UNSAFE_getByType('DateTimePicker'),

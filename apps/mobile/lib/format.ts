@@ -28,7 +28,7 @@ export function dayHeading(instant: string): string {
 export const timerText = (seconds: number): string =>
   `${secondsToMinutes(seconds)}:${String(seconds % 60).padStart(2, '0')}`;
 
-/** A length of time in its largest whole unit: `6 days`, `3 hours`, `40 seconds`. */
+/** A length of time in its largest unit, to the nearest day: `7 days`, `3 hours`, `40 seconds`. */
 export function durationText(seconds: number): string {
   const [minutes, hours] = [secondsToMinutes(seconds), secondsToHours(seconds)];
   if (hours >= 24) return i18n.t('common.days', { count: Math.round(hours / 24) });

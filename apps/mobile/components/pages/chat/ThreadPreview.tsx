@@ -65,7 +65,7 @@ export function ThreadPreview({ thread }: ThreadPreviewProps) {
           <AppText variant="row" numberOfLines={1} className="flex-1">
             {nameOf(counterpart)}
           </AppText>
-          <AppText variant="caption">{when}</AppText>
+          <AppText variant="tiny">{when}</AppText>
         </View>
         <View className="flex-row items-center gap-2">
           {/* Only a card is previewed in teal, so a text cannot pass for one here either. */}
