@@ -3,7 +3,7 @@
 export default /* sql */ `
 create table members (
   id uuid primary key,
-  name text not null,
+  name text check (name is not null),
   phone text collate "C" unique,
   line_checked_at timestamptz not null,
   language text not null,
@@ -44,7 +44,7 @@ create trigger entries_append_only before update or delete or truncate on entrie
 
 create table transactions (
   id uuid primary key,
-  member_id uuid not null,
+  member_id uuid check (member_id is not null),
   type text collate "C" not null,
   status text not null,
   amount integer not null check (amount > 0),
@@ -59,6 +59,7 @@ create table transactions (
 );
 -- History without a type filter merges the newest rows of each type, so one index serves it all.
 -- Its condition is always true, and keeps the planner from reading it whole to find one id.
+-- PostgreSQL 19 drops such a condition on a "not null" column, so these columns have a check instead.
 create index transactions_history on transactions (member_id, type, created_at, id)
   where member_id is not null;
 create unique index transactions_one_refund on transactions (refund_of_id)

@@ -30,10 +30,10 @@ create index thread_sides_unread on thread_sides (owner_id) where unread > 0;
 
 create table messages (
   id uuid primary key,
-  thread_id uuid not null,
+  thread_id uuid,
   seq integer not null,
   revision integer not null,
-  sender_id uuid not null,
+  sender_id uuid,
   recipient_id uuid,
   request_id uuid,
   kind text not null,
@@ -50,7 +50,8 @@ create table messages (
   created_at timestamptz not null,
   expires_at timestamptz,
   reminded_at timestamptz,
-  settled_at timestamptz
+  settled_at timestamptz,
+  check (thread_id is not null and sender_id is not null)
 );
 create unique index messages_order on messages (thread_id, seq);
 create index messages_changed on messages (thread_id, revision) where revision > seq;

@@ -1,8 +1,8 @@
 export default /* sql */ `
 create table allowances (
   id uuid primary key,
-  from_id uuid not null references members,
-  to_id uuid not null references members,
+  from_id uuid check (from_id is not null) references members,
+  to_id uuid check (to_id is not null) references members,
   amount integer not null check (amount > 0),
   schedule text not null,
   day_value integer,
