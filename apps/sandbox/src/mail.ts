@@ -25,7 +25,7 @@ export async function startMailServer(context: Context): Promise<Environment> {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
-    onConnect: (_, done) =>
+    onMailFrom: (_address, _session, done) =>
       void behave(context, 'mail').then(
         () => done(),
         () => done(tryLater())

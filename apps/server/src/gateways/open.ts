@@ -5,7 +5,7 @@ import { createPointsGateway } from './points';
 import { createProviderGateway } from './provider';
 import type { GatewaySettings } from './settings';
 import { SmppGateway } from './smpp/gateway';
-import { createSmtpGateway } from './smtp';
+import { openSmtpGateway } from './smtp';
 
 export interface OpenGateways extends Gateways {
   close(): Promise<void>;
@@ -14,12 +14,16 @@ export interface OpenGateways extends Gateways {
 /** Waits for no party, so a node starts and pays although one of them is down. */
 export function openGateways(settings: GatewaySettings, log: Log): OpenGateways {
   const texts = new SmppGateway(settings.texts, log);
+  const mail = openSmtpGateway(settings.mail);
   return {
     carrier: createCamaraGateway(settings.carriers, log),
     texts,
-    mail: createSmtpGateway(settings.mail),
+    mail,
     provider: createProviderGateway(settings.provider, log),
     points: createPointsGateway(settings.points, log),
-    close: () => texts.close(),
+    close() {
+      mail.close();
+      return texts.close();
+    },
   };
 }

@@ -3,14 +3,16 @@ import { once } from 'node:events';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { createSmtpGateway } from './smtp';
+import { openSmtpGateway } from './smtp';
+
+const MAIL = { to: 'jane@example.com', subject: 'Hello', body: 'Hello' };
 
 const answering =
   (responseCode) =>
   (...args) =>
     args.at(-1)(Object.assign(new Error('No'), { responseCode }));
 
-async function sendThrough(behaviour, timeoutMs) {
+async function connectTo(behaviour, timeoutMs) {
   const relay = new SMTPServer({
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
@@ -29,15 +31,22 @@ async function sendThrough(behaviour, timeoutMs) {
     password: 'secret',
     from: 'no-reply@wallet.example',
   };
-  return createSmtpGateway(settings, timeoutMs).send({
-    to: 'jane@example.com',
-    subject: 'Hello',
-    body: 'Hello',
-  });
+  const gateway = openSmtpGateway(settings, timeoutMs);
+  onTestFinished(() => gateway.close());
+  return gateway;
 }
+
+const sendThrough = async (...relay) => (await connectTo(...relay)).send(MAIL);
 
 test('logs in and hands a mail over', async () => {
   expect(await sendThrough({})).toBe('accepted');
+});
+
+test('one connection carries mail after mail', async () => {
+  let connections = 0;
+  const gateway = await connectTo({ onConnect: (_, done) => (connections++, done()) });
+  for (let sent = 0; sent < 5; sent++) expect(await gateway.send(MAIL)).toBe('accepted');
+  expect(connections).toBe(1);
 });
 
 test('an unknown mailbox is final', async () => {
@@ -52,5 +61,5 @@ test.each([
 });
 
 test('a relay that stops answering is hung up on', async () => {
-  await expect(sendThrough({ onRcptTo() {} }, 300)).rejects.toThrow('timeout');
+  await expect(sendThrough({ onRcptTo() {} }, 300)).rejects.toThrow('aborted');
 });

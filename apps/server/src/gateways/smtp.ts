@@ -1,51 +1,45 @@
-import { Socket } from 'node:net';
-
 import { createTransport } from 'nodemailer';
 
 import type { MailGateway } from './gateways';
-import { GatewayFault } from './post';
 import { isLoopback, type SmtpSettings } from './settings';
 
-const CONNECT_TIMEOUT_MS = 5000;
 const SEND_TIMEOUT_MS = 20_000;
+/** Relays allow a client only a few. Each carries many mails, as its greeting and login are slow. */
+const RELAY_CONNECTIONS = 16;
 
-export function createSmtpGateway(
-  settings: SmtpSettings,
+export function openSmtpGateway(
+  { host, port, tls, user, password, from }: SmtpSettings,
   timeoutMs = SEND_TIMEOUT_MS
-): MailGateway {
-  const { host, port, tls, user, password, from } = settings;
-  const options = {
+): MailGateway & { close(): void } {
+  const relay = createTransport({
+    pool: true,
+    maxConnections: RELAY_CONNECTIONS,
     host,
     port,
     secure: tls,
     requireTLS: !isLoopback(host),
     ignoreTLS: isLoopback(host),
     auth: user ? { user, pass: password } : undefined,
-    dnsTimeout: CONNECT_TIMEOUT_MS,
-    connectionTimeout: CONNECT_TIMEOUT_MS,
-  };
+  });
 
   return {
     async send({ to, subject, body }) {
-      // The library times each step alone. Ending our own socket bounds them all together.
-      const socket = new Socket().setNoDelay();
-      const cutOff = setTimeout(() => socket.destroy(new GatewayFault('timeout')), timeoutMs);
       try {
-        await createTransport({ ...options, socket }).sendMail({
+        await relay.sendMail({
           from,
           // As an object it is one address, whatever commas it holds.
           to: { name: '', address: to },
           subject,
           text: body,
+          signal: AbortSignal.timeout(timeoutMs),
         });
         return 'accepted';
       } catch (error) {
         if (isFinal(error)) return 'refused';
         throw error;
-      } finally {
-        clearTimeout(cutOff);
       }
     },
+    close: () => relay.close(),
   };
 }
 

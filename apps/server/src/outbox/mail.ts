@@ -6,8 +6,8 @@ import type { OutgoingText } from './texts';
 
 /** About five hours of growing delays. */
 const MAX_ATTEMPTS = 16;
-/** Each mail is a connection, and relays allow a client only a few. */
-const MAILS_AT_ONCE = 16;
+/** Half of the connections to the relay. Receipts have the others. */
+const MAILS_AT_ONCE = 8;
 
 type OutgoingMail = Mail & Pick<OutgoingText, 'endsWithSupportPhone'>;
 
