@@ -14,8 +14,8 @@ import {
 } from './driver';
 
 const POOL_CONNECTIONS = 12;
-/** One batch is decided while another is written. More would only make each smaller. */
-const PARALLEL_TRANSACTIONS = 2;
+/** Enough that a batch is always ready to decide while others are written. More makes each smaller. */
+const PARALLEL_TRANSACTIONS = 4;
 const CONNECT_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 20_000;
 const RELISTEN_DELAY_MS = 500;
