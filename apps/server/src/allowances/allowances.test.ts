@@ -110,6 +110,19 @@ describe('an allowance', () => {
     expect(await balanceOf(child)).toBe(0);
   });
 
+  it('can spend an expired hold whose refund is still waiting its turn', async () => {
+    const inAWeek = (today) => onceOn(daysAfter(today, 7));
+    const { parent, child } = await dueToday(inAWeek, 10_000);
+    const body = { to: { phone: freshPhone() }, amount: 10_000, pin: parent.pin };
+    await world.call('sendMoney', { as: parent, body });
+    await chat.delayJobs('expire_card', 1);
+
+    await advanceHours(7 * 24 + 1);
+    expect(await balanceOf(child)).toBe(10_000);
+    await advanceDays(1);
+    expect(await chat.walletOf(parent)).toMatchObject({ balance: 0, reserved: 0 });
+  });
+
   it('pays only the latest missed run after an outage', async () => {
     const { today, child, read } = await dueToday(weeklyOn, 50_000);
     await chat.delayJobs(runAllowance.kind, 16);

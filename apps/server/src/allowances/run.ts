@@ -5,7 +5,7 @@ import { memberKey, type Changes, type Step } from '../ledger';
 import { notify } from '../notices';
 import { Refusal } from '../platform/refusal';
 import type { Services } from '../services';
-import { sendMoney } from '../transfers';
+import { refundOverdueHolds, sendMoney } from '../transfers';
 import { afterFailure, changeAllowance, moveOn } from './schedule';
 import type { AllowanceRow } from './tables';
 
@@ -17,9 +17,11 @@ const isFailedRun = (error: unknown): error is Refusal =>
   error instanceof Refusal && error.problem.status < 500;
 
 /** Each run moves `nextRun` on in its own commit, so a job that is run twice pays once. */
-export async function payIfDue({ find, clock, runner }: Services, id: string): Promise<void> {
+export async function payIfDue(services: Services, id: string): Promise<void> {
+  const { find, clock, runner } = services;
   const seen = await find('allowances', { id });
   if (!isDue(seen, clock.now())) return;
+  await refundOverdueHolds(services, seen.fromId);
   try {
     await runner.run({
       keys: [memberKey(seen.fromId), memberKey(seen.toId)],

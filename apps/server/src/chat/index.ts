@@ -3,6 +3,7 @@ export {
   postMessage,
   reviseMessage,
   selectOpenCards,
+  selectPendingCards,
   withdrawInvitation,
   type NewMessage,
 } from './messages';

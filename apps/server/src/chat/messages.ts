@@ -73,10 +73,13 @@ export function withdrawInvitation(step: Step, side: SideRow, card: MessageRow):
   }
 }
 
-/** Cards that can still be answered: a deadline holds whether or not its job has run. */
-export const selectOpenCards = (db: Step['db'], now: Date) =>
+/** Cards that are stored as pending, overdue ones included. */
+export const selectPendingCards = (db: Step['db']) =>
   db
     .selectFrom('messages')
     .selectAll()
-    .where('moneyStatus', '=', sql.lit('pending' as const))
-    .where('expiresAt', '>', now);
+    .where('moneyStatus', '=', sql.lit('pending' as const));
+
+/** Cards that can still be answered: a deadline holds whether or not its job has run. */
+export const selectOpenCards = (db: Step['db'], now: Date) =>
+  selectPendingCards(db).where('expiresAt', '>', now);

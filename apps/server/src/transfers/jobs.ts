@@ -1,4 +1,4 @@
-import { reviseMessage } from '../chat';
+import { reviseMessage, selectPendingCards } from '../chat';
 import type { Step } from '../ledger';
 import type { Services } from '../services';
 import { expire } from './acts';
@@ -6,15 +6,28 @@ import { expireCard, findCard, keysOfCard, lockCard, type Card, type LockedCard 
 import { trackInvitation } from './invitations';
 
 export function handleCardJobs(services: Services): void {
-  services.jobs.handle(expireCard, {
-    run: ({ cardId }) =>
-      changeCard(services, cardId, (card) => card.moneyStatus === 'pending', expire),
-  });
+  services.jobs.handle(expireCard, { run: ({ cardId }) => expireIfPending(services, cardId) });
   services.jobs.handle(trackInvitation, {
     run: ({ subjectId }) =>
       changeCard(services, subjectId, (card) => card.textDelivery !== null, copyDelivery),
   });
 }
+
+/** Jobs that are due together run in any order, so one that spends a member's money calls this. */
+export async function refundOverdueHolds(services: Services, senderId: string): Promise<void> {
+  const { find, db, clock } = services;
+  const wallet = await find('wallets', { memberId: senderId }, ['reserved']);
+  if (!wallet?.reserved) return;
+  const overdue = await selectPendingCards(db)
+    .where('senderId', '=', senderId)
+    .where('kind', '=', 'money')
+    .where('expiresAt', '<=', clock.now())
+    .execute();
+  for (const { id } of overdue) await expireIfPending(services, id);
+}
+
+const expireIfPending = (services: Services, cardId: string) =>
+  changeCard(services, cardId, (card) => card.moneyStatus === 'pending', expire);
 
 /** `applies` is asked under the keys too, so a job that runs twice or loses a race does nothing. */
 async function changeCard(
