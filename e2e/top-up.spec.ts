@@ -57,6 +57,15 @@ for (const language of LANGUAGES) {
   );
 }
 
+test('a card needs no nickname', async ({ world, openApp }) => {
+  const app = await openApp({ as: await join(world, { language: 'en' }) });
+  await app.button(app.t('wallet.home.topUp')).click();
+  await app.button(app.t('wallet.sources.add')).click();
+  await app.field(app.t('wallet.sources.card.number')).fill(CARD_NUMBER);
+  await app.button(app.t('wallet.sources.link')).click();
+  await expect(app.text('Card ending 4242')).toBeVisible();
+});
+
 test('a pasted decimal is refused with its reason, and left as it was', async ({
   world,
   openApp,

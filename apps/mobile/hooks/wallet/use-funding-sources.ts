@@ -1,6 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
-import { routes, type FundingKind, type FundingSource } from '@wallet/contract';
+import {
+  MAX_SOURCE_LABEL_CHARACTERS,
+  proseField,
+  routes,
+  type FundingKind,
+  type FundingSource,
+} from '@wallet/contract';
 import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { useCheckedForm } from '@/hooks/shared/use-checked-form';
 import { queryClient } from '@/lib/query-client';
@@ -20,15 +27,21 @@ export async function unlinkSource(id: string): Promise<void> {
   await queryClient.invalidateQueries({ queryKey });
 }
 
+const sourceFormSchema = routes.linkFundingSource.body.shape({
+  label: proseField(MAX_SOURCE_LABEL_CHARACTERS),
+});
+
 export function useLinkSourceForm(onLinked: (source: FundingSource) => void) {
-  const form = useCheckedForm(routes.linkFundingSource.body, {
+  const { t } = useTranslation();
+  const form = useCheckedForm(sourceFormSchema, {
     kind: 'card' as FundingKind,
     number: '',
     label: '',
   });
   const kind = useWatch({ control: form.control, name: 'kind' });
   const link = form.submit(async (body) => {
-    const source = await linkFundingSource(body);
+    const label = body.label || t(`wallet.sources.${body.kind}.name`);
+    const source = await linkFundingSource({ ...body, label });
     await queryClient.invalidateQueries({ queryKey });
     onLinked(source);
   });

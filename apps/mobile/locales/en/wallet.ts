@@ -51,7 +51,7 @@ export const wallet: typeof korean = {
       ending: 'Account ending {{last4}}',
       example: 'e.g. Salary account',
     },
-    label: 'Nickname',
+    label: 'Nickname (optional)',
     lastFourOnly: 'We keep only the last four digits.',
     link: 'Link',
     unlink: 'Unlink',

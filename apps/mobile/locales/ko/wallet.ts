@@ -53,7 +53,7 @@ export const wallet = {
       ending: '계좌 끝자리 {{last4}}',
       example: '예: 월급 통장',
     },
-    label: '별칭',
+    label: '별칭 (선택)',
     lastFourOnly: '번호는 끝 4자리만 보관해요.',
     link: '연결하기',
     unlink: '연결 해제',
