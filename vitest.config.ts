@@ -1,9 +1,13 @@
 import fs from 'node:fs';
+import os from 'node:os';
 
 import { globSync } from 'tinyglobby';
 import { defineConfig } from 'vitest/config';
 
 import { findProgram } from './packages/testkit/src/programs.ts';
+
+/** Each holds a database in memory, or a pool of the test server's connections. */
+const MAX_WORKERS = 8;
 
 const allTests = globSync('{apps/{server,sandbox,cli},packages,bench,evidence}/**/*.test.ts', {
   cwd: import.meta.dirname,
@@ -25,6 +29,8 @@ export default defineConfig({
     testTimeout: 120_000,
     hookTimeout: 180_000,
     expect: { poll: { timeout: 30_000 } },
+    // By default one core is left idle, which on two cores doubles the time.
+    maxWorkers: Math.min(os.availableParallelism(), MAX_WORKERS),
     // Tests share no state but what they build, so a worker loads the server's modules once.
     isolate: false,
     restoreMocks: true,
