@@ -137,7 +137,7 @@ test('a bank account is linked and unlinked', async ({ world, openApp }) => {
   await app.button('Add a card or account').click();
   await app.sheet().getByRole('tab', { name: 'Bank account' }).click();
   await app.field('Account number').fill('110-123-456789');
-  await app.field('Nickname').fill('Salary');
+  await app.field('Nickname (optional)').fill('Salary');
   await app.button('Link').click();
   await expect(app.text('Account ending 6789')).toBeVisible();
 
