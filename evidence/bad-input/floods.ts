@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 
 import type { RouteName } from '@wallet/contract';
-import { readEvents, type RouteRequest } from '@wallet/testkit';
+import { atOnce, readEvents, type RouteRequest } from '@wallet/testkit';
 
 import { openClient, outcomeOf } from '../requests/client';
-import { atOnce, endedAs, requireQuick, summarise, timed } from './trial';
+import { endedAs, requireQuick, summarise, timed } from './trial';
 import type { Target, Timed, Trial } from './trial';
 
 export const SESSION_RATE_LIMIT = 200;

@@ -3,8 +3,9 @@ import net from 'node:net';
 import { Readable } from 'node:stream';
 
 import { API_PREFIX, routes, SECOND_MS } from '@wallet/contract';
+import { atOnce } from '@wallet/testkit';
 
-import { atOnce, requireQuick, summarise, timed, type Trial } from './trial';
+import { requireQuick, summarise, timed, type Trial } from './trial';
 
 const SENDERS = 100;
 const CHUNK_BYTES = 64 * 1024;

@@ -26,9 +26,6 @@ export async function timed(outcome: Promise<string>): Promise<Timed> {
   return { outcome: await outcome, ms: Math.round(performance.now() - startMs) };
 }
 
-export const atOnce = <Result>(length: number, task: (at: number) => Promise<Result>) =>
-  Promise.all(Array.from({ length }, (_, at) => task(at)));
-
 export const endedAs = (results: Timed[], wanted: string): Timed[] =>
   results.filter(({ outcome }) => outcome === wanted);
 

@@ -1,4 +1,5 @@
-import { readAll } from '../requests/pages';
+import { readAll } from '@wallet/testkit/pages';
+
 import type { Clients, Player } from './cast';
 import type { Answer, Entry, Trace } from './journal';
 

@@ -1,11 +1,5 @@
-import {
-  API_PREFIX,
-  REQUEST_ID_HEADER,
-  routes,
-  type Problem,
-  type RouteName,
-} from '@wallet/contract';
-import { bearerOf, pathOf, type RouteRequest } from '@wallet/testkit/route-client';
+import type { Problem, RouteName } from '@wallet/contract';
+import { toHttp, type RouteRequest } from '@wallet/testkit/route-client';
 import { Pool } from 'undici';
 
 export interface Answer {
@@ -21,17 +15,7 @@ export function openClient(url: string) {
   const pool = new Pool(url);
 
   async function send<Name extends RouteName>(name: Name, request: RouteRequest<Name>) {
-    const { as, body, requestId } = request;
-    const response = await pool.request({
-      method: routes[name].method,
-      path: API_PREFIX + pathOf(routes[name], request),
-      headers: {
-        ...(as && bearerOf(as)),
-        ...(requestId && { [REQUEST_ID_HEADER]: requestId }),
-        'content-type': 'application/json',
-      },
-      body: JSON.stringify(body),
-    });
+    const response = await pool.request(toHttp(name, { requestId: null, ...request }));
     const text = await response.body.text();
     return { status: response.statusCode, body: JSON.parse(text || '{}') as unknown };
   }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
-import { readAll } from '../requests/pages';
+import { readAll } from '@wallet/testkit/pages';
+
 import type { Circle } from './circle';
 import { dateOf, dayOf } from './model/calendar';
 import type { Line } from './model/person';

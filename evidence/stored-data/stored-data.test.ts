@@ -3,11 +3,10 @@ import os from 'node:os';
 import path from 'node:path';
 
 import { audit, migrate } from '@wallet/server';
-import { createDatabase, officeBrowser, startWorld } from '@wallet/testkit';
+import { createDatabase, officeBrowser, readAll, startWorld } from '@wallet/testkit';
 import { beforeAll, describe, expect, test } from 'vitest';
 
 import { withDatabase } from '../../apps/cli/src/database';
-import { readAll } from '../requests/pages';
 import { DUMP_OF_THIS_RELEASE, DUMPS, restoreDump } from './dump';
 import { SECRETS } from './membership-story';
 import { findGaps } from './states';

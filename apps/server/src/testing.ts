@@ -6,9 +6,6 @@ export const HOUR_SECONDS = 60 * MINUTE_SECONDS;
 export const DAY_SECONDS = 24 * HOUR_SECONDS;
 export const WEEK_SECONDS = 7 * DAY_SECONDS;
 
-export const atOnce = <Result>(times: number, call: (at: number) => Promise<Result>) =>
-  Promise.all(Array.from({ length: times }, (_, at) => call(at)));
-
 /** How many answers were `ok`, and how many each refusal. */
 export function tally(answers: RouteAnswer[]): Record<string, number> {
   const counts: Record<string, number> = {};

@@ -108,7 +108,7 @@ export function createRouteClient(url: string) {
 
 export type RouteClient = ReturnType<typeof createRouteClient>;
 
-export function pathOf({ path }: Route, request: { params?: unknown; query?: unknown }): string {
+function pathOf({ path }: Route, request: { params?: unknown; query?: unknown }): string {
   const { params = {}, query = {} } = request as Record<string, Record<string, string | undefined>>;
   const search = new URLSearchParams();
   for (const [name, value] of Object.entries(query))

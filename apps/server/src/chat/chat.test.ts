@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { formatPhone, maskPhone } from '@wallet/contract';
-import { freshPhone, seedThreads } from '@wallet/testkit';
+import { atOnce, freshPhone, seedThreads } from '@wallet/testkit';
 import { describe, expect, it } from 'vitest';
 
-import { atOnce, DAY_SECONDS } from '../testing';
+import { DAY_SECONDS } from '../testing';
 import { useChat } from './testing';
 
 const chat = useChat();

@@ -9,6 +9,7 @@ import {
 import {
   balanceOf,
   join,
+  readAll,
   topUp,
   useWorld,
   type Joiner,
@@ -62,14 +63,8 @@ export function useChat() {
       ];
     });
 
-  async function listAll(
-    route: RouteName,
-    request: RouteRequest,
-    cursor?: string
-  ): Promise<unknown[]> {
-    const page = (await world.call(route, { ...request, query: { cursor } })) as List<unknown>;
-    return page.next ? [...page.items, ...(await listAll(route, request, page.next))] : page.items;
-  }
+  const listAll = (route: RouteName, request: RouteRequest) =>
+    readAll((query) => world.call(route, { ...request, query }) as Promise<List<unknown>>);
 
   /** Moves the clock to an hour of the next Seoul date, and returns that date. */
   async function advanceToNext(hour: number) {

@@ -1,11 +1,10 @@
 import crypto from 'node:crypto';
 
-import { freshPhone } from '@wallet/testkit';
+import { atOnce, freshPhone } from '@wallet/testkit';
 import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
 
 import { useChat } from '../chat/testing';
-import { atOnce } from '../testing';
 
 const { world, member, messagesOf } = useChat();
 

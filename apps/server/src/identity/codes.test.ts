@@ -1,8 +1,8 @@
 import { after, DAY_MS, seoulDate, startOfSeoulDate } from '@wallet/contract';
-import { join, useWorld } from '@wallet/testkit';
+import { atOnce, join, useWorld } from '@wallet/testkit';
 import { afterEach, describe, expect, it } from 'vitest';
 
-import { atOnce, DAY_SECONDS, MINUTE_SECONDS, tally } from '../testing';
+import { DAY_SECONDS, MINUTE_SECONDS, tally } from '../testing';
 import { otherThan } from './testing';
 
 const world = useWorld();

@@ -1,8 +1,16 @@
 import { LINE_PURPOSES } from '@wallet/contract';
-import { answerAll, freshPhone, join, proveLine, startWorld, useWorld } from '@wallet/testkit';
+import {
+  answerAll,
+  atOnce,
+  freshPhone,
+  join,
+  proveLine,
+  startWorld,
+  useWorld,
+} from '@wallet/testkit';
 import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { atOnce, HOUR_SECONDS, tally } from '../testing';
+import { HOUR_SECONDS, tally } from '../testing';
 import { CODES_PER_DAY, mismatchCounters, MISMATCHES_PER_HOUR } from './limits';
 import { BEHIND_PROXY, from, otherThan } from './testing';
 

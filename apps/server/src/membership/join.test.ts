@@ -1,8 +1,8 @@
 import { seoulDate } from '@wallet/contract';
-import { answerAll, join, proveLine, useWorld } from '@wallet/testkit';
+import { answerAll, atOnce, join, proveLine, useWorld } from '@wallet/testkit';
 import { describe, expect, it } from 'vitest';
 
-import { atOnce, MINUTE_SECONDS, tally } from '../testing';
+import { MINUTE_SECONDS, tally } from '../testing';
 import { CHOICES, otherThan } from './testing';
 
 const world = useWorld();

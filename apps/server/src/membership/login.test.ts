@@ -1,7 +1,7 @@
-import { actBySession, freshPhone, join, logIn, useWorld } from '@wallet/testkit';
+import { actBySession, atOnce, freshPhone, join, logIn, useWorld } from '@wallet/testkit';
 import { describe, expect, it, vi } from 'vitest';
 
-import { atOnce, DAY_SECONDS, MINUTE_SECONDS, tally } from '../testing';
+import { DAY_SECONDS, MINUTE_SECONDS, tally } from '../testing';
 import { BEHIND_PROXY, CHOICES, from, WRONG_PASSWORD } from './testing';
 
 const world = useWorld(BEHIND_PROXY);

@@ -2,6 +2,7 @@ import {
   actByLine,
   actBySession,
   answerAll,
+  atOnce,
   join,
   logIn,
   proveLine,
@@ -11,7 +12,7 @@ import {
 import { describe, expect, it, vi } from 'vitest';
 
 import { permitReset } from '.';
-import { atOnce, DAY_SECONDS, HOUR_SECONDS, tally } from '../testing';
+import { DAY_SECONDS, HOUR_SECONDS, tally } from '../testing';
 import { asOperator, CHOICES, sendAway, spendPinTries, WRONG_PASSWORD, WRONG_PIN } from './testing';
 
 const world = useWorld();

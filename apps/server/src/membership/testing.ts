@@ -1,7 +1,6 @@
-import { freshPhone, type World } from '@wallet/testkit';
+import { atOnce, freshPhone, type World } from '@wallet/testkit';
 
 import type { Member, Step } from '../ledger';
-import { atOnce } from '../testing';
 
 export * from '../identity/testing';
 

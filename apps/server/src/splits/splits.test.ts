@@ -1,8 +1,7 @@
-import { freshPhone } from '@wallet/testkit';
+import { atOnce, freshPhone } from '@wallet/testkit';
 import { afterEach, describe, expect, it } from 'vitest';
 
 import { useChat } from '../chat/testing';
-import { atOnce } from '../testing';
 
 const chat = useChat();
 const { world, member, act } = chat;

@@ -1,9 +1,9 @@
 import { maskPhone } from '@wallet/contract';
-import { actByLine, actBySession, freshPhone, logIn } from '@wallet/testkit';
+import { actByLine, actBySession, atOnce, freshPhone, logIn } from '@wallet/testkit';
 import { afterEach, describe, expect, it } from 'vitest';
 
 import { useChat } from '../chat/testing';
-import { atOnce, DAY_SECONDS } from '../testing';
+import { DAY_SECONDS } from '../testing';
 
 const chat = useChat();
 const { world, member, say, send, ask, act, cardOf, threadOf, threadsOf, messagesOf, balanceOf } =

@@ -1,10 +1,10 @@
 import { seoulDate, seoulTime } from '@wallet/contract';
-import { freshPhone } from '@wallet/testkit';
+import { atOnce, freshPhone } from '@wallet/testkit';
 import { afterEach, describe, expect, it } from 'vitest';
 
 import { useChat } from '../chat/testing';
 import { addLock, liftLock } from '../ledger';
-import { atOnce, DAY_SECONDS, WEEK_SECONDS } from '../testing';
+import { DAY_SECONDS, WEEK_SECONDS } from '../testing';
 
 const chat = useChat();
 const { world, member, send, ask, act, cardOf, balanceOf, walletOf, historyOf } = chat;

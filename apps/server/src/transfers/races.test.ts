@@ -1,8 +1,7 @@
-import { freshPhone, startWorld } from '@wallet/testkit';
+import { atOnce, freshPhone, startWorld } from '@wallet/testkit';
 import { afterEach, beforeAll, describe, expect, it } from 'vitest';
 
 import { useChat } from '../chat/testing';
-import { atOnce } from '../testing';
 
 const chat = useChat();
 const { world, member, send, ask, act, cardOf, balanceOf } = chat;

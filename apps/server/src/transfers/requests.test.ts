@@ -1,8 +1,9 @@
+import { atOnce } from '@wallet/testkit';
 import { afterEach, describe, expect, it } from 'vitest';
 
 import { useChat } from '../chat/testing';
 import { addLock } from '../ledger';
-import { atOnce, tally, WEEK_SECONDS } from '../testing';
+import { tally, WEEK_SECONDS } from '../testing';
 
 const chat = useChat();
 const { world, member, send, ask, act, cardOf, balanceOf } = chat;

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { freshPhone, topUp } from '@wallet/testkit';
+import { atOnce, freshPhone, topUp } from '@wallet/testkit';
 import { afterEach, describe, expect, it } from 'vitest';
 
 import { useChat } from '../chat/testing';
 import { changeMember } from '../ledger';
-import { atOnce, tally } from '../testing';
+import { tally } from '../testing';
 
 const chat = useChat();
 const { world, member, send, act, balanceOf, walletOf, historyOf } = chat;
